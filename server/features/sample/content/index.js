@@ -2,7 +2,14 @@
 // German, Arabic and Japanese are model-translated.
 import {readFileSync} from 'node:fs';
 
-const CATEGORY_KEYS = ['energy'];
+const CATEGORY_KEYS = [
+  'energy',
+  'mobility',
+  'lighting',
+  'furniture',
+  'kitchen',
+  'garden',
+];
 
 const sections = CATEGORY_KEYS.map(key =>
   JSON.parse(readFileSync(new URL(`${key}.json`, import.meta.url), 'utf8')),
