@@ -1,0 +1,70 @@
+/** A character is a code point after NFC, so that 😀 and é count once on every device. */
+export const countCharacters = text => Array.from(text.normalize('NFC')).length;
+
+// Controls (tab and line feed aside) and halves of surrogate pairs cannot be stored or shown.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE = /[\0-\x08\x0b-\x1f\x7f\ud800-\udfff]/gu;
+
+/** Text as it is stored: NFC, Unix line ends, no control characters, trimmed. */
+export const tidyText = text =>
+  text.replace(/\r\n?/g, '\n').replace(UNSTORABLE, '').normalize('NFC').trim();
+
+/** As `tidyText`, for a name or title, where any run of white space is one space. */
+export const tidyLine = text => tidyText(text).replace(/[^\S\u3000]+/g, ' ');
+
+// Spreadsheets and right-to-left keyboards leave these around addresses, unseen.
+const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
+export const normaliseEmail = address =>
+  tidyText(address.replace(INVISIBLE, '')).toLowerCase();
+
+// Letters of any script are allowed; whatever could end or extend a mail header is not.
+const LOCAL_PART = /^[^\s"(),.:;<>@[\\\]]+(\.[^\s"(),.:;<>@[\\\]]+)*$/;
+const DOMAIN = /^([a-z\d\u00a1-\uffff-]+\.)+[a-z\d\u00a1-\uffff-]{2,}$/i;
+
+export function isEmail(address) {
+  const parts = address.split('@');
+  return (
+    parts.length === 2 &&
+    !/\s/.test(address) &&
+    LOCAL_PART.test(parts[0]) &&
+    DOMAIN.test(parts[1])
+  );
+}
+
+/** Equal for two spellings of one name that differ only in case, width or spacing. */
+export const nameKey = name => tidyLine(name.normalize('NFKC')).toLowerCase();
+
+// Latin accents, then Hebrew and Arabic vowel marks and the Arabic stretching stroke.
+const MARKS = /[\u0300-\u036f\u0591-\u05c7\u0640\u064b-\u065f\u0670]/g;
+const PLAIN_LETTERS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  ى: 'ي',
+  ة: 'ه',
+};
+const UNMARKED_VARIANTS = new RegExp(
+  `[${Object.keys(PLAIN_LETTERS).join('')}]`,
+  'g',
+);
+
+/** Text for searching: no case, accents, width, vowel marks or spaces. */
+export const foldForSearch = text =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(MARKS, '')
+    .replace(UNMARKED_VARIANTS, letter => PLAIN_LETTERS[letter])
+    .replace(INVISIBLE, '')
+    .replace(/\s+/g, '')
+    .normalize('NFC');
+
+/** The folded words of a query. A text matches when its folded form contains them all. */
+export const searchTerms = query =>
+  query.split(/\s+/).map(foldForSearch).filter(Boolean);

@@ -1,0 +1,105 @@
+// The one time module. Offsets come from a bundled zone table and never from the engine,
+// whose data differs between Node, browsers and phones. `Intl` only spells the result.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** Instants are given as ISO 8601 text or as milliseconds. */
+export const toMillis = instant => new Date(instant).getTime();
+export const toIso = instant => new Date(instant).toISOString();
+
+export const zoneNames = () => moment.tz.names();
+
+const knownZones = new Set(zoneNames());
+export const isZone = name => knownZones.has(name);
+
+/** Minutes that `zone` is ahead of UTC at `instant`. */
+export const offsetMinutes = (instant, zone) =>
+  0 - moment.tz.zone(zone).utcOffset(toMillis(instant));
+
+const shifted = (instant, zone) =>
+  toMillis(instant) + offsetMinutes(instant, zone) * MINUTE;
+
+/** What a clock in `zone` shows, as `2027-05-18T19:00`. */
+export const wallClock = (instant, zone) =>
+  toIso(shifted(instant, zone)).slice(0, 16);
+
+/** The calendar date in `zone`, as `2027-05-18`. */
+export const dayOf = (instant, zone) => wallClock(instant, zone).slice(0, 10);
+
+/**
+ * Every instant at which clocks in `zone` show `wall`, earliest first: none when the
+ * clocks skip it, two when they repeat it.
+ */
+export function instantsAt(wall, zone) {
+  const asUtc = Date.parse(`${wall}:00Z`);
+  if (Number.isNaN(asUtc)) {
+    return [];
+  }
+  const offsets = new Set(
+    [asUtc - DAY, asUtc + DAY].map(near => offsetMinutes(near, zone)),
+  );
+  return [...offsets]
+    .map(offset => toIso(asUtc - offset * MINUTE))
+    .filter(instant => wallClock(instant, zone) === wall)
+    .sort();
+}
+
+export const isCalendarDate = text =>
+  /^\d{4}-\d\d-\d\d$/.test(text) &&
+  instantsAt(`${text}T00:00`, 'UTC').length > 0;
+
+/** True for ISO 8601 with an offset. Without one, the machine's zone would decide. */
+export const isInstant = text =>
+  /^.{10}T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/.test(text) &&
+  isCalendarDate(text.slice(0, 10)) &&
+  toMillis(text) >= 0 &&
+  toMillis(text) < Date.UTC(9999, 0);
+
+const TIME = {hour: 'numeric', minute: '2-digit'};
+const DATE = {year: 'numeric', month: 'short', day: 'numeric'};
+const STYLES = {
+  time: TIME,
+  date: DATE,
+  dateTime: {...DATE, ...TIME},
+  shortDate: {month: 'short', day: 'numeric'},
+  longDate: {weekday: 'long', year: 'numeric', month: 'long', day: 'numeric'},
+  weekday: {weekday: 'long'},
+};
+const formatters = new Map();
+
+/** `style` is a key of STYLES. */
+export function formatInstant(instant, {zone, language}, style = 'dateTime') {
+  const key = `${language} ${style}`;
+  if (!formatters.has(key)) {
+    const options = {...STYLES[style], timeZone: 'UTC'};
+    formatters.set(key, new Intl.DateTimeFormat(language, options));
+  }
+  return formatters.get(key).format(shifted(instant, zone));
+}
+
+/** A calendar date is the same day everywhere, so no zone applies. */
+export const formatCalendarDate = (date, language, style = 'date') =>
+  formatInstant(`${date}T00:00Z`, {zone: 'UTC', language}, style);
+
+/** `UTC+5:30`, or plain `UTC`. */
+export function offsetLabel(instant, zone) {
+  const offset = offsetMinutes(instant, zone);
+  if (offset === 0) {
+    return 'UTC';
+  }
+  const hours = Math.floor(Math.abs(offset) / 60);
+  const minutes = Math.abs(offset) % 60;
+  return `UTC${offset < 0 ? '−' : '+'}${hours}${minutes ? `:${minutes}` : ''}`;
+}
+
+/** `Berlin, UTC+2`: names the zone in which a time is shown. */
+export function zoneLabel(instant, zone) {
+  const offset = offsetLabel(instant, zone);
+  const isPlace = zone.includes('/') && !zone.startsWith('Etc/');
+  const place = zone.split('/').pop().replace(/_/g, ' ');
+  return isPlace ? `${place}, ${offset}` : offset;
+}
