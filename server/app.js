@@ -1,0 +1,142 @@
+import fs from 'node:fs/promises';
+import fastifyCompress from '@fastify/compress';
+import fastifyCookie from '@fastify/cookie';
+import fastifyHelmet from '@fastify/helmet';
+import fastifyMultipart from '@fastify/multipart';
+import fastifySwagger from '@fastify/swagger';
+import Fastify, {LogController} from 'fastify';
+import {MB} from '@exhibition/rules/limits';
+import {createClock} from './core/clock.js';
+import {createCore} from './core/index.js';
+import {logReply, loggerOptions} from './core/logging.js';
+import {coreModules} from './core/modules.js';
+import {record, text, yesNo} from './core/replies.js';
+import {route, sendError, serveRoutes} from './core/routes.js';
+import {serveWeb} from './core/web.js';
+
+export const {version} = JSON.parse(
+  await fs.readFile(new URL('../package.json', import.meta.url)),
+);
+
+/** Each folder of `features/` exports `{name, createService, routes?, socketEvents?}`. */
+async function loadFeatures() {
+  const folder = new URL('./features/', import.meta.url);
+  const entries = (await fs.readdir(folder, {recursive: true})).filter(entry =>
+    /^\w+[\\/]index\.js$/.test(entry),
+  );
+  const modules = await Promise.all(
+    entries.sort().map(entry => import(new URL(entry, folder))),
+  );
+  return modules.map(module => module.default);
+}
+
+const serverRoutes = (app, {db, clock, mail}) => [
+  route(
+    'GET /health',
+    {
+      access: 'public',
+      summary: 'Check that the server is ready',
+      reply: record({now: text, mail: yesNo}),
+    },
+    async () => {
+      await db.selectFrom('jobs').select('name').limit(1).execute();
+      return {now: clock.iso(), mail: mail.isConfigured};
+    },
+  ),
+  route(
+    'GET /openapi.json',
+    {
+      access: 'public',
+      summary: 'Describe this API',
+      produces: 'application/json',
+    },
+    (_, reply) =>
+      reply.type('application/json').send(JSON.stringify(app.swagger())),
+  ),
+];
+
+const securityHeaders = ({isHttps, publicUrl}) => ({
+  hsts: isHttps && {includeSubDomains: false},
+  contentSecurityPolicy: {
+    directives: {
+      // Previews of picked files are blob: addresses.
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      connectSrc: ["'self'", 'blob:', publicUrl.replace(/^http/, 'ws')],
+      fontSrc: ["'self'"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      upgradeInsecureRequests: isHttps ? [] : null,
+    },
+  },
+});
+
+const openApi = {
+  openapi: {
+    openapi: '3.1.0',
+    info: {title: 'Virtual Exhibition Platform', version},
+    components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
+  },
+  refResolver: {buildLocalReference: schema => schema.$id},
+};
+
+/** Builds the whole server without listening. `app.services` holds the core and each feature. */
+export async function buildApp(
+  config,
+  {clock = createClock(), logStream} = {},
+) {
+  const app = Fastify({
+    logger: loggerOptions(config.logLevel, logStream),
+    logController: new LogController({disableRequestLogging: true}),
+    trustProxy: config.trustProxy,
+    bodyLimit: MB,
+    routerOptions: {maxParamLength: 200},
+    frameworkErrors: sendError,
+  });
+  const services = await createCore({config, clock, log: app.log});
+  const modules = [...coreModules, ...(await loadFeatures())];
+  for (const {name, createService} of modules) {
+    services[name] = createService(services);
+  }
+  const declared = {
+    routes: [
+      ...serverRoutes(app, services),
+      ...modules.flatMap(({routes}) => routes?.(services) ?? []),
+    ],
+    socketEvents: modules.flatMap(
+      ({socketEvents}) => socketEvents?.(services) ?? [],
+    ),
+  };
+  app.decorate('services', services);
+  app.decorate('declared', declared);
+
+  app.setErrorHandler(sendError);
+  app.addHook('onResponse', logReply);
+  await app.register(fastifyHelmet, securityHeaders(config));
+  await app.register(fastifyCookie);
+  await app.register(fastifyCompress, {
+    globalDecompression: false,
+    encodings: ['br', 'gzip'],
+  });
+  await app.register(fastifyMultipart, {
+    limits: {files: 1, fileSize: 10 * MB, fields: 20, fieldSize: 16 * 1024},
+  });
+  await app.register(fastifySwagger, openApi);
+  await serveWeb(app, config.webDir);
+  await app.register(serveRoutes, {
+    prefix: '/api',
+    declarations: declared.routes,
+    services,
+  });
+  services.realtime.serve(app.server, declared.socketEvents);
+
+  app.addHook('preClose', async () => {
+    services.mail.drain();
+    services.realtime.close();
+  });
+  app.addHook('onClose', async () => {
+    await Promise.all(modules.map(({name}) => services[name].close?.()));
+    await services.jobs.stop();
+    services.mail.close();
+    await services.db.destroy();
+  });
+  return app;
+}

@@ -1,0 +1,61 @@
+#!/usr/bin/env node
+import {program} from 'commander';
+import {isEmail, normaliseEmail} from '@exhibition/rules/text';
+import {buildApp, version} from './app.js';
+import {readConfig} from './config.js';
+import {greeting} from './greeting.js';
+
+async function serve() {
+  const config = readConfig();
+  const app = await buildApp(config);
+  const {sample, jobs} = app.services;
+  const newSample = config.sampleShow ? await sample.makeOnce() : undefined;
+  await app.listen({host: config.host, port: config.port});
+  await newSample?.keep();
+  jobs.start();
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => app.close());
+  }
+  console.log(
+    greeting({
+      publicUrl: config.publicUrl,
+      newSample,
+      oldSample: await sample.find(),
+    }),
+  );
+}
+
+async function admin(address) {
+  const email = normaliseEmail(address);
+  if (!isEmail(email)) {
+    throw new Error(`"${address}" is not an email address`);
+  }
+  const config = readConfig();
+  const app = await buildApp(config);
+  const password = await app.services.accounts.makeAdmin(email);
+  await app.close();
+  console.log(
+    `${email} is a server admin. Sign in at ${config.publicUrl}/console with this one-time password:`,
+  );
+  console.log(password);
+}
+
+program
+  .name('exhibition')
+  .description('A self-hosted platform for invite-only online trade shows')
+  .version(version);
+program
+  .command('serve')
+  .description(
+    'migrate the database, then serve the API, web client and console',
+  )
+  .action(serve);
+program
+  .command('admin')
+  .argument('<email>')
+  .description('create or reset a server admin, and print a one-time password')
+  .action(admin);
+
+await program
+  .parseAsync()
+  .catch(error => program.error(`exhibition: ${error.message || error.code}`));

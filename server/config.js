@@ -1,0 +1,66 @@
+import path from 'node:path';
+import {fileURLToPath} from 'node:url';
+import envSchema from 'env-schema';
+import {MB} from '@exhibition/rules/limits';
+
+const text = (fallback, pattern) => ({
+  type: 'string',
+  default: fallback,
+  ...(pattern && {pattern}),
+});
+const whole = (fallback, minimum, maximum = 1e9) => ({
+  type: 'integer',
+  default: fallback,
+  minimum,
+  maximum,
+});
+const oneOf = (...values) => ({...text(values[0]), enum: values});
+
+const SETTINGS = {
+  HOST: text('127.0.0.1'),
+  PORT: whole(3000, 1, 65535),
+  PUBLIC_URL: text('', '^(https?://[^/\\s?#]+/?)?$'),
+  DATA_DIR: text('./data'),
+  WEB_DIR: text(fileURLToPath(new URL('../dist', import.meta.url))),
+  SAMPLE_SHOW: oneOf('on', 'off'),
+  DATABASE_URL: text('', '^(postgres(ql)?://.+)?$'),
+  SMTP_URL: text('', '^(smtps?://.+)?$'),
+  MAIL_FROM: text(''),
+  TRUST_PROXY: text(''),
+  CHAT_PER_MINUTE: whole(120, 1),
+  FREE_SPACE_FLOOR_MB: whole(1024, 0),
+  LOG_LEVEL: oneOf('info', 'debug', 'warn', 'error', 'silent'),
+};
+
+function localAddress(host, port) {
+  if (host === '0.0.0.0' || host === '::') {
+    return `http://localhost:${port}`;
+  }
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+}
+
+/** Reads the settings from `variables`. A wrong one throws an error that names it. */
+export function readConfig(variables = process.env) {
+  const env = envSchema({
+    schema: {type: 'object', properties: SETTINGS},
+    data: variables,
+    env: false,
+  });
+  const publicUrl = new URL(env.PUBLIC_URL || localAddress(env.HOST, env.PORT));
+  return {
+    host: env.HOST,
+    port: env.PORT,
+    publicUrl: publicUrl.origin,
+    isHttps: publicUrl.protocol === 'https:',
+    dataDir: path.resolve(env.DATA_DIR),
+    webDir: path.resolve(env.WEB_DIR),
+    sampleShow: env.SAMPLE_SHOW === 'on',
+    databaseUrl: env.DATABASE_URL,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM || `exhibition@${publicUrl.hostname}`,
+    trustProxy: env.TRUST_PROXY || false,
+    chatPerMinute: env.CHAT_PER_MINUTE,
+    freeSpaceFloor: env.FREE_SPACE_FLOOR_MB * MB,
+    logLevel: env.LOG_LEVEL,
+  };
+}

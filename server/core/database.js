@@ -1,0 +1,90 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import {Kysely, Migrator, PostgresDialect, sql} from 'kysely';
+import pg from 'pg';
+import {sqliteDialect} from './sqlite.js';
+
+function postgresDialect(connectionString, log) {
+  // Counts and sums arrive as bigint, which pg would hand over as text.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({connectionString, types});
+  pool.on('error', err => log.warn({err}, 'idle database connection lost'));
+  // A lost connection fails its running query; unheard, it would also end the process.
+  pool.on('connect', client => client.on('error', () => {}));
+  return new PostgresDialect({pool});
+}
+
+export const openDatabase = ({databaseUrl, dataDir}, log) =>
+  new Kysely({
+    dialect: databaseUrl
+      ? postgresDialect(databaseUrl, log)
+      : sqliteDialect(path.join(dataDir, 'exhibition.sqlite')),
+  });
+
+async function getMigrations() {
+  const folder = new URL('../migrations/', import.meta.url);
+  const files = (await fs.readdir(folder)).filter(name =>
+    /^\d+-[a-z]+\.js$/.test(name),
+  );
+  const load = async name => [
+    path.parse(name).name,
+    await import(new URL(name, folder)),
+  ];
+  return Object.fromEntries(await Promise.all(files.map(load)));
+}
+
+export async function migrate(db) {
+  const migrator = new Migrator({db, provider: {getMigrations}});
+  const {error} = await migrator.migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}
+
+/**
+ * Locks rows until the transaction ends, and returns them as they now are. An update
+ * that changes nothing is the one lock that both engines have.
+ */
+export const lockRows = (trx, table, ids, column = 'version') =>
+  trx
+    .updateTable(table)
+    .set({[column]: sql.ref(column)})
+    .where('id', 'in', ids)
+    .returningAll()
+    .execute();
+
+export const lockRow = async (trx, table, id, column) =>
+  (await lockRows(trx, table, [id], column))[0];
+
+/** Gives each row its own text in `column`, in one statement. `values` maps ids to texts. */
+export async function setEach(trx, table, column, values, alsoSet = {}) {
+  if (values.size === 0) {
+    return;
+  }
+  const cases = [...values].map(([id, value]) => sql`when ${id} then ${value}`);
+  await trx
+    .updateTable(table)
+    .set({[column]: sql`case id ${sql.join(cases, sql` `)} end`, ...alsoSet})
+    .where('id', 'in', [...values.keys()])
+    .execute();
+}
+
+/** A condition: `column` holds `term` as plain text, with no wildcard honoured. */
+export const contains = (column, term) =>
+  sql`${sql.ref(column)} like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+
+const BATCH = 250;
+
+/** Runs `work` on slices of `items`, letting other requests in between, and joins its results. */
+export async function inBatches(items, work) {
+  const results = [];
+  for (let start = 0; start < items.length; start += BATCH) {
+    results.push(
+      ...((await work(items.slice(start, start + BATCH), start)) ?? []),
+    );
+    await nextTurn();
+  }
+  return results;
+}

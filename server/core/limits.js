@@ -1,0 +1,52 @@
+import {RateLimiterMemory} from 'rate-limiter-flexible';
+import {Refusal} from '@exhibition/rules/errors';
+import {SECOND} from '@exhibition/rules/time';
+
+const refusal = state =>
+  new Refusal('rate_limited', {
+    retryAfter: Math.ceil(state.msBeforeNext / SECOND),
+  });
+
+export function createLimits() {
+  return {
+    /** Allows `count` of something per key within `period` milliseconds. */
+    create(name, {count, period}) {
+      const counter = new RateLimiterMemory({
+        keyPrefix: name,
+        points: count,
+        duration: period / SECOND,
+      });
+
+      async function refuseIfSpent(key) {
+        const state = await counter.get(key);
+        if (state?.consumedPoints >= count) {
+          throw refusal(state);
+        }
+      }
+
+      return {
+        /** Counts one use, and throws `rate_limited` past the limit. */
+        async spend(key) {
+          const state = await counter.penalty(key);
+          if (state.consumedPoints > count) {
+            throw refusal(state);
+          }
+        },
+
+        /**
+         * Runs a guess and counts it only if it gives nothing. The limit is checked again
+         * afterwards, so that guesses sent all at once learn no more than slow ones.
+         */
+        async guess(key, attempt) {
+          await refuseIfSpent(key);
+          const result = await attempt();
+          await refuseIfSpent(key);
+          if (!result) {
+            await counter.penalty(key);
+          }
+          return result;
+        },
+      };
+    },
+  };
+}

@@ -1,0 +1,175 @@
+import {Server} from 'socket.io';
+import {admits} from '@exhibition/rules/events';
+import {SECOND} from '@exhibition/rules/time';
+import {policyOf} from './access.js';
+import {asRefusal, validated} from './routes.js';
+
+const MAX_FRAME_BYTES = 64 * 1024;
+// Far above an outbox or a burst of typing; past it a client is not waiting for answers.
+const MAX_UNANSWERED = 2000;
+
+export const rooms = {
+  event: eventId => `event:${eventId}`,
+  role: (eventId, role) => `role:${eventId}:${role}`,
+  user: (eventId, userId) => `user:${eventId}:${userId}`,
+  staff: exhibitorId => `staff:${exhibitorId}`,
+  session: sessionId => `session:${sessionId}`,
+};
+
+/**
+ * Declares an event that clients send. `access` and `live` are as for routes, and `payload`
+ * is its input schema. The handler gets `{caller, payload, socket}` and its result is the
+ * acknowledgement. One socket's handlers start in the order sent; a check that must keep
+ * that order goes in `prepare`, whose result the handler gets as `prepared`.
+ */
+export const socketEvent = (name, options, handler) => ({
+  name,
+  ...options,
+  handler,
+});
+
+const HANDSHAKE = {access: 'invitee'};
+
+export function createRealtime({sessions, access, bus, jobs, clock, log}) {
+  const io = new Server({
+    serveClient: false,
+    maxHttpBufferSize: MAX_FRAME_BYTES,
+  });
+  const declared = new Map();
+  const connectListeners = [];
+
+  /** Closes this node's sockets in `names`. They reconnect and learn their new state. */
+  function dismiss(names) {
+    io.local.to(names).emit('access:changed');
+    io.local.in(names).disconnectSockets(true);
+  }
+
+  bus.subscribe('sessions:ended', ids => dismiss(ids.map(rooms.session)));
+  bus.subscribe('invitations:changed', ({eventId, userIds}) =>
+    dismiss(userIds.map(userId => rooms.user(eventId, userId))),
+  );
+  bus.subscribe('event:changed', ({eventId}) => {
+    io.local.to(rooms.event(eventId)).emit('event:update');
+    jobs.inBackground('sockets.admit', async () => {
+      const event = await access.event(eventId);
+      if (!event || !admits(event, 'visitor', clock.now())) {
+        dismiss([
+          event ? rooms.role(eventId, 'visitor') : rooms.event(eventId),
+        ]);
+      }
+    });
+  });
+
+  // Sessions also end by age and from the command line, which nothing announces.
+  async function dismissEnded() {
+    const ids = [...io.sockets.sockets.values()].map(
+      ({data}) => data.caller.sessionId,
+    );
+    sessions.announceEnded(await sessions.endedAmong(ids));
+  }
+  jobs.every('sockets.sweep', 20 * SECOND, dismissEnded, {onEveryNode: true});
+
+  io.use(async (socket, next) => {
+    try {
+      const {token, eventId} = socket.handshake.auth;
+      const identity = await sessions.byAccessToken(token);
+      socket.data.caller = await access.authorise(HANDSHAKE, identity, {
+        eventId,
+      });
+      next();
+    } catch (error) {
+      const refusal = asRefusal(error, log);
+      next(Object.assign(new Error(refusal.code), {data: refusal.toJSON()}));
+    }
+  });
+
+  async function admit(socket, declaration, input) {
+    const {caller: connected} = socket.data;
+    const target = {
+      eventId: connected.eventId,
+      exhibitorId: input?.exhibitorId,
+    };
+    const caller = await access.authorise(declaration, connected, target);
+    const payload =
+      declaration.payload && validated(declaration.payload, input);
+    const request = {caller, payload, socket};
+    request.prepared = await declaration.prepare?.(request);
+    return request;
+  }
+
+  async function receive(socket, name, args) {
+    const {data} = socket;
+    const acknowledge =
+      typeof args.at(-1) === 'function' ? args.pop() : () => {};
+    const declaration = declared.get(name);
+    if (!declaration || data.unanswered >= MAX_UNANSWERED) {
+      return acknowledge(
+        declaration
+          ? {error: 'rate_limited', retryAfter: 1}
+          : {error: 'not_found'},
+      );
+    }
+    const admitted = data.turn.then(() => admit(socket, declaration, args[0]));
+    const handled = admitted.then(declaration.handler);
+    data.turn = admitted.catch(() => {});
+    data.unanswered += 1;
+    try {
+      acknowledge((await handled) ?? {});
+    } catch (error) {
+      acknowledge(asRefusal(error, log).toJSON());
+    } finally {
+      data.unanswered -= 1;
+    }
+  }
+
+  // A change that landed between the handshake and joining the rooms would be missed.
+  async function confirm(socket) {
+    const {sessionId, eventId, role, exhibitorId} = socket.data.caller;
+    const now = await sessions
+      .identity(sessionId)
+      .then(identity => access.enter(identity, eventId))
+      .catch(() => undefined);
+    if (now?.role !== role || now.exhibitorId !== exhibitorId) {
+      dismiss([socket.id]);
+    }
+  }
+
+  io.on('connection', socket => {
+    const {sessionId, eventId, userId, role, exhibitorId} = socket.data.caller;
+    socket.join([
+      rooms.event(eventId),
+      rooms.role(eventId, role),
+      rooms.user(eventId, userId),
+      rooms.session(sessionId),
+      ...(exhibitorId ? [rooms.staff(exhibitorId)] : []),
+    ]);
+    Object.assign(socket.data, {turn: confirm(socket), unanswered: 0});
+    socket.onAny((name, ...args) => receive(socket, name, args));
+    connectListeners.forEach(listener => listener(socket));
+  });
+
+  return {
+    io,
+    /** Each gives a Socket.IO target to `emit` on. An empty list of rooms reaches nobody. */
+    to: names => (names.length > 0 ? io.to(names) : {emit() {}}),
+    toEvent: eventId => io.to(rooms.event(eventId)),
+    toUser: (eventId, userId) => io.to(rooms.user(eventId, userId)),
+    toStaff: exhibitorId => io.to(rooms.staff(exhibitorId)),
+
+    /** `listener` gets each new socket, whose `data.caller` says who it is. */
+    onConnect: listener => connectListeners.push(listener),
+
+    serve(httpServer, declarations) {
+      for (const declaration of declarations) {
+        if (!policyOf(declaration).inEvent) {
+          throw new Error(`${declaration.name} needs a policy of the event`);
+        }
+        declared.set(declaration.name, declaration);
+      }
+      io.attach(httpServer);
+    },
+
+    // Closing the transports, unlike disconnecting, makes clients come back by themselves.
+    close: () => io.engine.close(),
+  };
+}

@@ -1,0 +1,41 @@
+// Building blocks for reply schemas. Only declared fields are sent, so none leaks by accident.
+import {convertSchema} from '@sodaru/yup-to-json-schema';
+import Papa from 'papaparse';
+import {array, boolean, number, object, string} from 'yup';
+import {Refusal} from '@exhibition/rules/errors';
+
+export const text = string();
+export const maybeText = string().nullable();
+export const count = number().integer();
+/** Stored as 0 or 1, sent as false or true. */
+export const yesNo = boolean();
+export const record = fields => object(fields).default(undefined);
+export const many = item => array(item);
+export const page = (item, more = {}) =>
+  record({items: many(item), next: text, ...more});
+
+export const toJsonSchema = schema => convertSchema(schema);
+
+/** Gives `row`, or refuses with `not_found`. */
+export function found(row) {
+  if (!row) {
+    throw new Refusal('not_found');
+  }
+  return row;
+}
+
+/** Refuses a write that was made from an older `version` of `row`. Sending none is allowed. */
+export function requireVersion(row, version) {
+  if (version !== undefined && version !== row.version) {
+    throw new Refusal('stale_version');
+  }
+}
+
+/** Sends rows as a download that Excel reads as UTF-8 and in which no cell runs as a formula. */
+export function sendCsv(reply, fileName, rows) {
+  const csv = Papa.unparse(rows, {escapeFormulae: /^[=+\-@\t\r]/});
+  return reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', `attachment; filename="${fileName}"`)
+    .send(`${Papa.BYTE_ORDER_MARK}${csv}\r\n`);
+}

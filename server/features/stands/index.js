@@ -1,0 +1,3 @@
+import {createStands} from './service.js';
+
+export default {name: 'stands', createService: createStands};

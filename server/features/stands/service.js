@@ -1,0 +1,3 @@
+import {createPlacement} from './placement.js';
+
+export const createStands = services => ({...createPlacement(services)});
