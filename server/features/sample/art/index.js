@@ -1,0 +1,2 @@
+export {brochurePdf} from './brochure.js';
+export {bannerSvg, logoSvg, productSvg} from './pictures.js';
