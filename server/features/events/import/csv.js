@@ -10,6 +10,7 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const SEPARATOR_LINE = /^"?sep=([,;\t|:^~])"?[,;\t]*\n/i;
 const SAMPLE_BYTES = 128 * 1024;
 const SAMPLE_LINES = 200;
+const SAMPLE_LINE_LENGTH = 4000;
 const MOST_LINES_IN_A_ROW = 50;
 
 function detectEncoding(bytes) {
@@ -54,6 +55,14 @@ const hidesRows = (cell, separator) =>
         line.split(separator).some(piece => holdsAddress(piece.trim())),
     );
 
+const hasOddQuotes = line => line.split('"').length % 2 === 0;
+
+/** The line on which a quote left open on line `first` closes, or `first` if none is near. */
+function closingLine(lines, first) {
+  const following = lines.slice(first + 1, first + MOST_LINES_IN_A_ROW);
+  return first + 1 + following.findIndex(hasOddQuotes);
+}
+
 /**
  * Rows are parsed one at a time, so that an unclosed quote costs its own line and no other.
  * A cell may hold line breaks; like a spreadsheet, we count such a row once.
@@ -62,14 +71,15 @@ function* splitRows(lines, separator) {
   const parse = rowParser(separator);
 
   function rowFrom(first) {
-    const limit = Math.min(first + MOST_LINES_IN_A_ROW, lines.length);
-    for (let last = first; last < limit; last++) {
-      const cells =
-        (last === first || lines[last].includes('"')) &&
-        parse(lines.slice(first, last + 1).join('\n'));
-      if (cells && !cells.some(cell => hidesRows(cell, separator))) {
-        return {cells, last};
-      }
+    const whole = parse(lines[first]);
+    if (whole) {
+      return {cells: whole, last: first};
+    }
+    const last = closingLine(lines, first);
+    const joined =
+      last > first && parse(lines.slice(first, last + 1).join('\n'));
+    if (joined && !joined.some(cell => hidesRows(cell, separator))) {
+      return {cells: joined, last};
     }
     const cells = lines[first].replaceAll('"', '').split(separator);
     return {cells, last: first, problem: 'unclosed_quote'};
@@ -84,7 +94,10 @@ function* splitRows(lines, separator) {
 
 /** The separator that uncovers the most headings and addresses, whatever a title holds. */
 function chooseSeparator(lines) {
-  const sample = lines.filter(Boolean).slice(0, SAMPLE_LINES);
+  const sample = lines
+    .filter(Boolean)
+    .slice(0, SAMPLE_LINES)
+    .map(line => line.slice(0, SAMPLE_LINE_LENGTH));
   const scores = SEPARATORS.map(
     separator =>
       [...splitRows(sample, separator)]
