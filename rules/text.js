@@ -36,7 +36,7 @@ export function isEmail(address) {
 export const nameKey = name => tidyLine(name.normalize('NFKC')).toLowerCase();
 
 // Latin accents, then Hebrew and Arabic vowel marks and the Arabic stretching stroke.
-const MARKS = /[\u0300-\u036f\u0591-\u05c7\u0640\u064b-\u065f\u0670]/g;
+const MARKS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u0670\u0640]/g;
 const PLAIN_LETTERS = {
   ß: 'ss',
   æ: 'ae',

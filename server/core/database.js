@@ -71,18 +71,16 @@ export async function setEach(trx, table, column, values, alsoSet = {}) {
     .execute();
 }
 
-/** A condition: `column` holds `term` as plain text, with no wildcard honoured. */
+/** A condition: `column` (a name or SQL) holds `term` as plain text, with no wildcard honoured. */
 export const contains = (column, term) =>
-  sql`${sql.ref(column)} like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
-
-const BATCH = 250;
+  sql`${typeof column === 'string' ? sql.ref(column) : column} like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 
 /** Runs `work` on slices of `items`, letting other requests in between, and joins its results. */
-export async function inBatches(items, work) {
+export async function inBatches(items, work, size = 250) {
   const results = [];
-  for (let start = 0; start < items.length; start += BATCH) {
+  for (let start = 0; start < items.length; start += size) {
     results.push(
-      ...((await work(items.slice(start, start + BATCH), start)) ?? []),
+      ...((await work(items.slice(start, start + size), start)) ?? []),
     );
     await nextTurn();
   }

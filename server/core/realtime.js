@@ -1,5 +1,5 @@
 import {Server} from 'socket.io';
-import {admits} from '@exhibition/rules/events';
+import {admits, isLive} from '@exhibition/rules/events';
 import {SECOND} from '@exhibition/rules/time';
 import {policyOf} from './access.js';
 import {asRefusal, validated} from './routes.js';
@@ -21,6 +21,7 @@ export const rooms = {
  * is its input schema. The handler gets `{caller, payload, socket}` and its result is the
  * acknowledgement. One socket's handlers start in the order sent; a check that must keep
  * that order goes in `prepare`, whose result the handler gets as `prepared`.
+ * `whenNotLive({caller, input})` may answer in place of the refusal `event_not_live`.
  */
 export const socketEvent = (name, options, handler) => ({
   name,
@@ -89,7 +90,15 @@ export function createRealtime({sessions, access, bus, jobs, clock, log}) {
       eventId: connected.eventId,
       exhibitorId: input?.exhibitorId,
     };
-    const caller = await access.authorise(declaration, connected, target);
+    const caller = await access.authorise(
+      {access: declaration.access},
+      connected,
+      target,
+    );
+    if (declaration.live && !isLive(caller.event, clock.now())) {
+      const answer = await declaration.whenNotLive?.({caller, input});
+      return {answer: answer ?? {error: 'event_not_live'}};
+    }
     const payload =
       declaration.payload && validated(declaration.payload, input);
     const request = {caller, payload, socket};
@@ -110,7 +119,9 @@ export function createRealtime({sessions, access, bus, jobs, clock, log}) {
       );
     }
     const admitted = data.turn.then(() => admit(socket, declaration, args[0]));
-    const handled = admitted.then(declaration.handler);
+    const handled = admitted.then(
+      request => request.answer ?? declaration.handler(request),
+    );
     data.turn = admitted.catch(() => {});
     data.unanswered += 1;
     try {

@@ -10,6 +10,10 @@ export const count = number().integer();
 /** Stored as 0 or 1, sent as false or true. */
 export const yesNo = boolean();
 export const record = fields => object(fields).default(undefined);
+/** An object whose keys are not fixed. Only for values that the server built for this reader. */
+export const anyRecord = record({}).meta({
+  jsonSchema: {additionalProperties: true},
+});
 export const many = item => array(item);
 export const page = (item, more = {}) =>
   record({items: many(item), next: text, ...more});

@@ -13,16 +13,33 @@ export function createCredentials(services) {
     period: 15 * MINUTE,
   });
 
-  const recipients = (trx, eventId, {invitationIds, reissue}) =>
+  const recipients = (trx, {invitationIds, reissue}) =>
     trx
       .selectFrom('invitations')
       .innerJoin('users', 'users.id', 'invitations.userId')
-      .where('eventId', '=', eventId)
       .where('status', '!=', 'revoked')
       .$if(!invitationIds, query =>
         query.where(reissue ? hasUnusedCredentials : awaitsCredentials),
-      )
-      .orderBy('invitations.email');
+      );
+
+  async function everyRecipient(eventId, options) {
+    const rows = await recipients(db, options)
+      .select('invitations.id')
+      .where('eventId', '=', eventId)
+      .orderBy('invitations.email')
+      .execute();
+    return rows.map(({id}) => id);
+  }
+
+  async function recipientsAmong(trx, eventId, ids, options) {
+    // The event is checked here: in the query, it would make SQLite scan all its invitations.
+    const rows = await recipients(trx, options)
+      .selectAll('invitations')
+      .where('invitations.id', 'in', ids)
+      .execute();
+    const byId = new Map(rows.map(row => [row.id, row]));
+    return ids.map(id => byId.get(id)).filter(row => row?.eventId === eventId);
+  }
 
   /** Whoever resets a password can sign in with it, so it must open nothing new to them. */
   function resetRefusal(caller, {user, invitations}, ownEvents, isNamed) {
@@ -109,10 +126,7 @@ export function createCredentials(services) {
     const {items, ended} = await db.transaction().execute(async trx => {
       const event = await lockEvent(trx, eventId);
       // Read again under the lock: a colleague may have served them since they were listed.
-      const batch = await recipients(trx, eventId, options)
-        .selectAll('invitations')
-        .where('invitations.id', 'in', ids)
-        .execute();
+      const batch = await recipientsAmong(trx, eventId, ids, options);
       const decided =
         batch.length > 0 ? await decide(trx, caller, batch, options) : [];
       const served = decided.filter(item => !item.refused);
@@ -163,11 +177,7 @@ export function createCredentials(services) {
       }
       const listed = options.invitationIds
         ? [...new Set(options.invitationIds)]
-        : (
-            await recipients(db, caller.eventId, options)
-              .select('invitations.id')
-              .execute()
-          ).map(({id}) => id);
+        : await everyRecipient(caller.eventId, options);
       return inBatches(listed, ids => issueBatch(caller, ids, options));
     },
 

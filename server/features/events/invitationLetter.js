@@ -20,17 +20,23 @@ function signInParts(t, {email, password, code}) {
   return [t('events.invitation.withOwnPassword'), address];
 }
 
+/** Whom to address, in which language and zone: their own choice, else the organiser's. */
+export const readerOf = (invitation, user, event) => ({
+  to: {name: invitation.name, address: invitation.email},
+  language: user.locale ?? invitation.locale ?? event.languages[0],
+  zone: user.timezone ?? event.timezone,
+});
+
 /** The mail that carries an invitation's credentials, in the reader's language and zone. */
 export function invitationLetter(invitation, event, {publicUrl}) {
   const {user, email, name, role, company} = invitation;
-  const language = user.locale ?? invitation.locale ?? event.languages[0];
-  const zone = user.timezone ?? event.timezone;
+  const {to, language, zone} = readerOf(invitation, user, event);
   const t = mailTexts(language);
   const when = instant =>
     `${formatInstant(instant, {zone, language})} (${zoneLabel(instant, zone)})`;
   const query = fields => new URLSearchParams(fields).toString();
   return {
-    to: {name, address: email},
+    to,
     language,
     subject: t('events.invitation.subject', {event: event.name}),
     parts: [

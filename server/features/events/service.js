@@ -12,7 +12,14 @@ import {inBatches} from '../../core/database.js';
 import {requireVersion} from '../../core/replies.js';
 import {createCredentials} from './credentials.js';
 import {createInvitations} from './invitations.js';
-import {lockEvent, newInvitation, saveEvent, toEventRow} from './rows.js';
+import {readerOf} from './invitationLetter.js';
+import {
+  lockEvent,
+  newInvitation,
+  organisers,
+  saveEvent,
+  toEventRow,
+} from './rows.js';
 
 function requireSchedule(event) {
   const fields = scheduleProblems(event);
@@ -82,6 +89,29 @@ export function createEvents(services) {
       const event = (await listFor(userId)).at(-1);
       return event && (event.locale ?? event.languages[0]);
     },
+
+    /** How to write to one of an event's people, unless their invitation is revoked. */
+    async readerOf(event, userId) {
+      const invitation = await db
+        .selectFrom('invitations')
+        .select(['email', 'name', 'locale'])
+        .where('eventId', '=', event.id)
+        .where('userId', '=', userId)
+        .where('status', '!=', 'revoked')
+        .executeTakeFirst();
+      return (
+        invitation &&
+        readerOf(invitation, await services.accounts.byId(userId), event)
+      );
+    },
+
+    organiserIds: async (trx, eventId) =>
+      (
+        await organisers(trx)
+          .select('userId')
+          .where('eventId', '=', eventId)
+          .execute()
+      ).map(row => row.userId),
 
     /** Creates an event with `userId` as its organiser. */
     async create(userId, input) {
