@@ -1,3 +1,33 @@
+import {createCategories} from './categories.js';
+import {createChanges} from './changes.js';
+import {DOCUMENTS, PRODUCTS, createContent} from './content.js';
+import {createDrafts} from './drafts.js';
+import {createHallFeed} from './hallFeed.js';
+import {createHallLists, listKey} from './hallList.js';
 import {createPlacement} from './placement.js';
+import {createReading} from './reading.js';
+import {createRoster} from './roster.js';
+import {createSaved} from './saved.js';
+import {createSearch} from './search.js';
 
-export const createStands = services => ({...createPlacement(services)});
+// A change that visitors can see is published as `hall:changed {eventId, exhibitorId?}`,
+// on which each cache drops its own entries and the feed tells open halls.
+export function createStands(services) {
+  const changeStand = createChanges(services);
+  const reading = createReading(services);
+  const lists = createHallLists(services);
+  const feed = createHallFeed(services, lists);
+  return {
+    ...createPlacement(services),
+    ...reading,
+    ...feed,
+    hallList: (eventId, language) => lists.get(listKey(eventId, language)),
+    search: createSearch(services, lists),
+    drafts: createDrafts(services, changeStand),
+    products: createContent(services, changeStand, PRODUCTS),
+    documents: createContent(services, changeStand, DOCUMENTS),
+    categories: createCategories(services),
+    saved: createSaved(services, reading),
+    roster: createRoster(services),
+  };
+}
