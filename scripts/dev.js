@@ -1,7 +1,8 @@
 import {spawn} from 'node:child_process';
 import {installIfMissing} from './lib/install.js';
-import {APP, ROOT, VITE} from './lib/run.js';
+import {APP, ROOT, VITE, stopWithNpm} from './lib/run.js';
 
+stopWithNpm();
 installIfMissing();
 
 const children = [

@@ -27,3 +27,17 @@ export const node = (args, options) => run(process.execPath, args, options);
 export const tool = script => path.join(ROOT, 'node_modules', script);
 
 export const VITE = tool('vite/bin/vite.js');
+
+/**
+ * npm passes a signal to the shell that runs the script. Debian's shell dies of it and
+ * passes nothing on, so losing that parent counts as the signal.
+ */
+export function stopWithNpm() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid !== parent) {
+      clearInterval(watch);
+      process.kill(process.pid, 'SIGTERM');
+    }
+  }, 100).unref();
+}
