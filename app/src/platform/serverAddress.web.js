@@ -1,0 +1,3 @@
+export const defaultServer = () => window.location.origin;
+
+export const canChooseServer = false;

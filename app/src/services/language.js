@@ -1,0 +1,74 @@
+// The language follows the account. A choice made signed out or offline wins once it can be sent.
+import {deviceLanguage, deviceZone} from '../platform/locale';
+import {connection} from './connection';
+import {createEmitter} from './emitter';
+import {i18n, startI18n, switchLanguage} from './i18n';
+import {createQueue} from './queue';
+import {session} from './session';
+import {declareSetting} from './stored';
+
+/** `{language, unsent}` */
+const preference = declareSetting({name: 'accounts.language', version: 1});
+
+const events = createEmitter();
+const inTurn = createQueue();
+
+async function show(language) {
+  if (language !== i18n.language) {
+    const {needsRestart} = await switchLanguage(language);
+    if (needsRestart) {
+      events.emit('needsRestart');
+    }
+  }
+}
+
+/** Gives the account's missing language and zone, which its mail is written in. */
+async function profileChanges() {
+  const {status, user} = session.state();
+  if (status !== 'signedIn') {
+    return {};
+  }
+  const {unsent} = (await preference.read()) ?? {};
+  const language = unsent || !user.locale ? i18n.language : user.locale;
+  await preference.write({language, unsent: language !== user.locale});
+  await show(language);
+  return {
+    ...(language !== user.locale && {locale: language}),
+    ...(!user.timezone && {timezone: deviceZone()}),
+  };
+}
+
+async function agreeWithAccount() {
+  const changes = await inTurn(profileChanges);
+  if (Object.keys(changes).length > 0) {
+    // A failure leaves the choice marked as unsent, for the next connection.
+    await session.updateProfile(changes).catch(() => {});
+  }
+}
+
+/** Loads the language that was last used here, else the device's. */
+export async function startLanguage(namespaces) {
+  const saved = await preference.read();
+  await startI18n(saved?.language ?? deviceLanguage(), namespaces);
+}
+
+export async function chooseLanguage(language) {
+  await inTurn(async () => {
+    await show(language);
+    await preference.write({language, unsent: true});
+  });
+  await agreeWithAccount();
+}
+
+/** Keeps the language and the account in step until the function that it gives is called. */
+export function followAccountLanguage() {
+  const stops = [
+    session.onChange(agreeWithAccount),
+    connection.onChange(online => online && agreeWithAccount()),
+  ];
+  agreeWithAccount();
+  return () => stops.forEach(stop => stop());
+}
+
+/** A phone takes on a new writing direction only when the app starts. */
+export const onRestartNeeded = listener => events.on('needsRestart', listener);
