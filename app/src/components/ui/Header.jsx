@@ -1,0 +1,55 @@
+import {StyleSheet, View} from 'react-native';
+import {sizes, space} from '../../theme';
+import BackButton from './BackButton';
+import HeaderBand from './HeaderBand';
+import Text from './Text';
+
+export default function Header({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  flat,
+  style,
+  children,
+}) {
+  return (
+    <HeaderBand flat={flat} style={style}>
+      <View style={styles.row}>
+        {onBack && <BackButton onPress={onBack} />}
+        <View style={styles.titles}>
+          <Text
+            userText
+            heading={1}
+            variant="title"
+            color="onPrimary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text
+              userText
+              color="onPrimaryMuted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {actions}
+      </View>
+      {children}
+    </HeaderBand>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: sizes.target,
+  },
+  titles: {flex: 1},
+});

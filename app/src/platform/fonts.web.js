@@ -1,0 +1,7 @@
+const fontFamily = '"Noto Sans", system-ui, sans-serif';
+
+/** The browser picks the file for each script: see web/fonts/fonts.css. */
+export const fontFor = (script, weight) => ({
+  fontFamily,
+  fontWeight: String(weight),
+});

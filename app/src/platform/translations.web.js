@@ -1,0 +1,7 @@
+// Each file becomes a chunk of its own, fetched when its language is chosen.
+const FILES = import.meta.glob('../../../locales/*/{app,console}.json', {
+  import: 'default',
+});
+
+export const loadTranslations = (language, namespace) =>
+  FILES[`../../../locales/${language}/${namespace}.json`]();

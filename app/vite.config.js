@@ -1,0 +1,111 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import {promisify} from 'node:util';
+import zlib from 'node:zlib';
+import react from '@vitejs/plugin-react';
+import {defineConfig, transformWithOxc} from 'vite';
+
+const here = file => path.resolve(__dirname, file);
+const outDir = path.resolve(process.env.WEB_DIR || here('../dist'));
+const server = `http://127.0.0.1:${process.env.PORT || 3000}`;
+
+const extensions = ['.web.jsx', '.web.js', '.jsx', '.mjs', '.js', '.json'];
+
+/** These libraries publish JSX in files named .js. */
+const jsxInLibraries = {
+  name: 'jsx-in-libraries',
+  enforce: 'pre',
+  transform: {
+    filter: {id: /react-native-(toast-message|qrcode-svg)\/.*\.js$/},
+    handler: (code, id) => transformWithOxc(code, id, {lang: 'jsx'}),
+  },
+};
+
+/** As on the real server, every address under /console is the console's page. */
+const consoleAddresses = {
+  name: 'console-addresses',
+  configureServer({middlewares}) {
+    middlewares.use((request, response, next) => {
+      if (/^\/console(\/[^.?]*)?(\?|$)/.test(request.url)) {
+        request.url = '/console/index.html';
+      }
+      next();
+    });
+  },
+};
+
+const COMPRESSORS = {
+  br: promisify(zlib.brotliCompress),
+  gz: promisify(zlib.gzip),
+};
+
+/** The server sends these siblings as they are. */
+const precompress = {
+  name: 'precompress',
+  apply: 'build',
+  // WEB_DIR may hold an operator's own files, so only the last build's assets are cleared.
+  renderStart: () =>
+    fs.rm(path.join(outDir, 'assets'), {recursive: true, force: true}),
+  async writeBundle(options, bundle) {
+    const texts = Object.keys(bundle).filter(name =>
+      /\.(html|js|css|svg)$/.test(name),
+    );
+    await Promise.all(
+      texts.map(async name => {
+        const file = path.join(outDir, name);
+        const bytes = await fs.readFile(file);
+        for (const [suffix, compress] of Object.entries(COMPRESSORS)) {
+          await fs.writeFile(`${file}.${suffix}`, await compress(bytes));
+        }
+      }),
+    );
+  },
+};
+
+export default defineConfig(({command}) => ({
+  root: here('web'),
+  cacheDir: here('node_modules/.vite'),
+  plugins: [jsxInLibraries, react(), consoleAddresses, precompress],
+  define: {
+    __DEV__: String(command === 'serve'),
+    global: 'globalThis',
+    'process.env.EXPO_PUBLIC_STAND_INS': JSON.stringify(
+      process.env.EXPO_PUBLIC_STAND_INS ?? '',
+    ),
+  },
+  resolve: {
+    extensions,
+    alias: [
+      {find: /^react-native$/, replacement: 'react-native-web'},
+      {
+        find: '@react-native-vector-icons/material-design-icons',
+        replacement: here('src/platform/paperIcons.jsx'),
+      },
+      // The files that Metro takes are CommonJS, which cannot be tree-shaken.
+      {
+        find: /^(react-native-heroicons\/\w+)\/(\w+Icon)$/,
+        replacement: '$1/esm/$2.js',
+      },
+    ],
+  },
+  optimizeDeps: {
+    rolldownOptions: {resolve: {extensions}, moduleTypes: {'.js': 'jsx'}},
+  },
+  server: {proxy: {'/api': server, '/socket.io': {target: server, ws: true}}},
+  build: {
+    outDir,
+    emptyOutDir: false,
+    // The content security policy allows no inlined fonts.
+    assetsInlineLimit: 0,
+    reportCompressedSize: false,
+    // React, React Native and the zone table are needed by the first screen.
+    chunkSizeWarningLimit: 1200,
+    rolldownOptions: {
+      checks: {bundlerTimings: false},
+      input: {
+        client: here('web/index.html'),
+        console: here('web/console/index.html'),
+      },
+    },
+  },
+}));
