@@ -28,7 +28,7 @@ export default function useTime(otherZone) {
       differsFrom: (another, instant) =>
         offsetMinutes(instant, another) !== offsetMinutes(instant, zone),
 
-      /** `18 May 2027, 19:00 (Berlin, UTC+2)` */
+      /** `18 May 2027, 19:00, Berlin, UTC+2` */
       formatWithZone: (instant, style) =>
         t('events.timeInZone', {
           time: format(instant, style),

@@ -1,0 +1,26 @@
+import useCurrentEvent from '../hooks/useCurrentEvent';
+import HeaderMenu from './HeaderMenu';
+import NotLiveBanner from './NotLiveBanner';
+import OfflineStrip from './OfflineStrip';
+import Slot from './Slot';
+import SearchHeader from './ui/SearchHeader';
+
+/**
+ * The top of a tab: the menu, the event's name and the areas' buttons, then the offline strip
+ * and the "Event not live" banner. It takes the props of `SearchHeader`.
+ */
+export default function TabHeader({offlineMessage, ...props}) {
+  const {event} = useCurrentEvent();
+  return (
+    <>
+      <SearchHeader
+        title={event.name}
+        start={<HeaderMenu />}
+        end={<Slot name="headerButtons" />}
+        {...props}
+      />
+      <OfflineStrip message={offlineMessage} />
+      <NotLiveBanner />
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import {useEffect} from 'react';
+import {SECOND} from '@exhibition/rules/time';
+import Slot from '../components/Slot';
+import {tabs} from './areas';
+
+// Long enough for the first screen's own data and pictures to go first.
+const PRELOAD_DELAY = 2 * SECOND;
+
+/** What runs for as long as an event is open. */
+export default function Background({screens}) {
+  // A browser must have the other screens' code before its connection drops.
+  useEffect(() => {
+    const preload = () =>
+      Promise.allSettled([...tabs, ...screens].map(({load}) => load()));
+    const timer = setTimeout(preload, PRELOAD_DELAY);
+    return () => clearTimeout(timer);
+  }, [screens]);
+
+  return <Slot name="background" />;
+}

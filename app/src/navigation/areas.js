@@ -1,0 +1,12 @@
+// The order here is that of the tabs, the header menu and the rows in Settings.
+import stands from '../screens/stands/area';
+import seminars from '../screens/seminars/area';
+import cards from '../screens/cards/area';
+import chat from '../screens/chat/area';
+import notices from '../screens/notices/area';
+
+export const areas = [stands, seminars, cards, chat, notices];
+
+export const tabs = areas.flatMap(area => area.tab ?? []);
+
+export const eventScreens = areas.flatMap(area => area.screens ?? []);

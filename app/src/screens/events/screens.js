@@ -1,0 +1,6 @@
+export const pickerScreen = {
+  name: 'EventPicker',
+  path: 'events',
+  title: 'events.picker.title',
+  load: () => import('./EventPicker'),
+};
