@@ -1,0 +1,177 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import ArrowDownTrayIcon from 'react-native-heroicons/outline/ArrowDownTrayIcon';
+import TableCellsIcon from 'react-native-heroicons/outline/TableCellsIcon';
+import {INVITEE_FILE, MB} from '@exhibition/rules/limits';
+import Banner from '../../../../components/ui/Banner';
+import Button from '../../../../components/ui/Button';
+import Card from '../../../../components/ui/Card';
+import EmptyState from '../../../../components/ui/EmptyState';
+import ProgressBar from '../../../../components/ui/ProgressBar';
+import Text from '../../../../components/ui/Text';
+import useErrorText from '../../../../hooks/useErrorText';
+import {chooseFile, saveFile} from '../../parts/files';
+import Page from '../../parts/Page';
+import Row from '../../parts/Row';
+import useCloseWarning from '../../parts/useCloseWarning';
+import FileLayout from './FileLayout';
+import ImportedRows from './ImportedRows';
+import {sampleFile} from './sampleFile';
+import useImport from './useImport';
+
+const LIMITS = {megabytes: INVITEE_FILE.bytes / MB, rows: INVITEE_FILE.rows};
+
+function groupByOutcome(items = []) {
+  const groups = {};
+  items.forEach(item => (groups[item.outcome] ??= []).push(item));
+  return groups;
+}
+
+function Refused({error, onRetry}) {
+  const {t} = useTranslation('console');
+  const {errorText} = useErrorText();
+  const cause = error.error === 'file_too_large' ? 'too_large' : error.cause;
+  return cause ? (
+    <Banner
+      tone="danger"
+      message={t(`events.import.refusal.${cause}`, LIMITS)}
+    />
+  ) : (
+    <Banner
+      tone="danger"
+      message={errorText(error)}
+      action={{label: t('app:common.retry'), onPress: onRetry}}
+    />
+  );
+}
+
+export default function Import({event}) {
+  const {t} = useTranslation('console');
+  const navigation = useNavigation();
+  const run = useImport(event.id);
+  const {stage, file, layout, items, error, progress} = run;
+  const [view, setView] = useState('all');
+  const byOutcome = useMemo(() => groupByOutcome(items), [items]);
+  const count = outcome => byOutcome[outcome]?.length ?? 0;
+  const counts = {added: count('new'), updated: count('updated')};
+  const changes = counts.added + counts.updated;
+  const isBusy = stage === 'reading' || stage === 'saving';
+  useCloseWarning(stage === 'saving');
+
+  async function pick() {
+    const picked = await chooseFile('.csv,.tsv,.txt,.xlsx,.xls');
+    if (picked) {
+      setView('all');
+      await run.open(picked);
+    }
+  }
+
+  const sample = (
+    <Button
+      variant="secondary"
+      icon={ArrowDownTrayIcon}
+      label={t('events.import.sample')}
+      onPress={() => saveFile(sampleFile(t), 'invitees.csv')}
+    />
+  );
+
+  return (
+    <Page
+      title={t('events.import.title')}
+      intro={t('events.import.intro')}
+      actions={sample}>
+      {stage === 'empty' ? (
+        <Card>
+          <EmptyState
+            icon={TableCellsIcon}
+            title={t('events.import.startTitle')}
+            hint={t('events.import.startHint', LIMITS)}
+            action={{label: t('events.import.choose'), onPress: pick}}
+          />
+        </Card>
+      ) : (
+        <Card title={file?.name}>
+          {isBusy && (
+            <ProgressBar
+              progress={progress && progress.done / progress.total}
+              label={
+                progress
+                  ? t(`events.import.progress.${stage}`, progress)
+                  : t('events.import.progress.sending')
+              }
+            />
+          )}
+          {error && (
+            <Refused
+              error={error}
+              onRetry={items ? run.save : () => run.choose({})}
+            />
+          )}
+          {stage === 'preview' && items && !error && (
+            <Text aria-live="polite">
+              {t(
+                changes > 0
+                  ? 'events.import.preview'
+                  : 'events.import.noChanges',
+                counts,
+              )}
+            </Text>
+          )}
+          {stage === 'done' && (
+            <Banner
+              tone="success"
+              message={t('events.import.done', counts)}
+              action={{
+                label: t('events.import.toCredentials'),
+                onPress: () =>
+                  navigation.navigate('Credentials', {eventId: event.id}),
+              }}
+            />
+          )}
+          {!isBusy && count('invalid') > 0 && (
+            <Banner
+              tone="warning"
+              message={t('events.import.leftOut', {total: count('invalid')})}
+              action={{
+                label: t('events.import.showInvalid'),
+                onPress: () => setView('invalid'),
+              }}
+            />
+          )}
+          <Row>
+            {stage !== 'done' && changes > 0 && (
+              <Button
+                label={t('events.import.save', {count: changes})}
+                disabled={isBusy}
+                onPress={run.save}
+              />
+            )}
+            <Button
+              variant="secondary"
+              label={t('events.import.chooseAnother')}
+              disabled={stage === 'saving'}
+              onPress={pick}
+            />
+          </Row>
+        </Card>
+      )}
+      {layout && stage !== 'done' && (
+        <FileLayout
+          layout={layout}
+          options={run.options}
+          disabled={stage === 'saving'}
+          onChoose={run.choose}
+        />
+      )}
+      {items?.length > 0 && (
+        <ImportedRows
+          items={items}
+          byOutcome={byOutcome}
+          view={view}
+          onView={setView}
+        />
+      )}
+    </Page>
+  );
+}

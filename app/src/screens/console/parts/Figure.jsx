@@ -1,0 +1,14 @@
+import {useTranslation} from 'react-i18next';
+import Card from '../../../components/ui/Card';
+import Text from '../../../components/ui/Text';
+
+/** A count with its meaning. */
+export default function Figure({label, value}) {
+  const {i18n} = useTranslation();
+  return (
+    <Card>
+      <Text variant="display">{value.toLocaleString(i18n.language)}</Text>
+      <Text color="muted">{label}</Text>
+    </Card>
+  );
+}
