@@ -1,9 +1,9 @@
-import fs from 'node:fs/promises';
-import path from 'node:path';
-import {promisify} from 'node:util';
-import zlib from 'node:zlib';
-import react from '@vitejs/plugin-react';
-import {defineConfig, transformWithOxc} from 'vite';
+const fs = require('node:fs/promises');
+const path = require('node:path');
+const {promisify} = require('node:util');
+const zlib = require('node:zlib');
+const {default: react} = require('@vitejs/plugin-react');
+const {defineConfig, transformWithOxc} = require('vite');
 
 const here = file => path.resolve(__dirname, file);
 const outDir = path.resolve(process.env.WEB_DIR || here('../dist'));
@@ -62,7 +62,7 @@ const precompress = {
   },
 };
 
-export default defineConfig(({command}) => ({
+module.exports = defineConfig(({command}) => ({
   root: here('web'),
   cacheDir: here('node_modules/.vite'),
   plugins: [jsxInLibraries, react(), consoleAddresses, precompress],

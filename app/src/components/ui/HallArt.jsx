@@ -123,8 +123,8 @@ function HallArt({style}) {
           size={[8, 8, 8]}
           paints={[colors.accent, accentShade, colors.accent]}
         />
-        <Person x={160} y={84} coat={mid} />
-        <Person x={176} y={92} coat={colors.surface} />
+        <Person x={150} y={96} coat={mid} />
+        <Person x={170} y={86} coat={colors.surface} />
         <Person x={90} y={168} coat={mid} />
       </Svg>
     </View>

@@ -12,6 +12,7 @@ export default function HeaderBand({flat, style, children}) {
   const column = useColumnStyle();
   return (
     <View
+      role="banner"
       style={[
         styles.band,
         flat ? styles.flat : !isWide && styles.rounded,

@@ -121,7 +121,8 @@ const styles = StyleSheet.create({
     ...shadows.card,
   },
   pictures: {
-    height: 200,
+    flexGrow: 1,
+    minHeight: 200,
     overflow: 'hidden',
     borderRadius: radii.md,
     pointerEvents: 'none',

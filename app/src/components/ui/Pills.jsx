@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.target / 2,
     backgroundColor: colors.chip,
   },
-  sharing: {flexGrow: 1, maxWidth: '100%'},
+  sharing: {flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm},
   selected: {backgroundColor: colors.primary},
   label: {flexShrink: 1},
 });

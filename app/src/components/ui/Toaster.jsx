@@ -2,11 +2,15 @@ import {useEffect, useSyncExternalStore} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import useReducedMotion from '../../hooks/useReducedMotion';
 import {colors, radii, shadows, sizes, space, tones} from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 import {shownToast} from './toast';
 import {iconOfTone} from './toneIcons';
+
+const SLIDE = {type: 'timing', duration: 300};
+const AT_ONCE = {type: 'timing', duration: 0};
 
 const CONFIG = {
   notice: ({isVisible, props: {tone, message}}) =>
@@ -28,6 +32,7 @@ const CONFIG = {
 
 export default function Toaster() {
   const {top} = useSafeAreaInsets();
+  const isStill = useReducedMotion();
   const shown = useSyncExternalStore(shownToast.subscribe, shownToast.get);
 
   useEffect(() => {
@@ -46,7 +51,13 @@ export default function Toaster() {
     return () => clearTimeout(timer);
   }, [shown]);
 
-  return <Toast config={CONFIG} topOffset={top + space.md} />;
+  return (
+    <Toast
+      config={CONFIG}
+      animationConfig={isStill ? AT_ONCE : SLIDE}
+      topOffset={top + space.md}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
