@@ -16,7 +16,7 @@ const mark = fs.readFileSync(new URL('mark.svg', import.meta.url), 'utf8');
 const plainIcon = cornerRadius =>
   mark.replace(
     'viewBox="0 0 108 108">',
-    `viewBox="18 16 72 72"><rect x="18" y="16" width="72" height="72" rx="${cornerRadius}" fill="${NAVY}"/>`,
+    `viewBox="18 18 72 72"><rect x="18" y="18" width="72" height="72" rx="${cornerRadius}" fill="${NAVY}"/>`,
   );
 
 const draw = (svg, pixels) =>
