@@ -18,6 +18,8 @@ const preset = reactNative
   .filter(({languageOptions}) => !languageOptions?.parser)
   .map(({languageOptions, ...block}) => block);
 
+const SHARED_GLOBALS = {Intl: false, TextEncoder: false, URL: false};
+
 const inApp = folders => folders.map(folder => `app/src/${folder}`);
 const VIEWS = ['screens', 'navigation', 'components', 'hooks'];
 const features = fs.readdirSync(new URL('server/features', import.meta.url));
@@ -118,11 +120,16 @@ export default [
 
   // Where each file runs.
   {
-    ignores: ['app/**', 'rules/**'],
+    ignores: ['app/**', 'rules/**/!(*.test).js'],
     languageOptions: {globals: globals.nodeBuiltin},
   },
-  {files: ['rules/**'], languageOptions: {globals: {Intl: false, URL: false}}},
-  {files: APP, languageOptions: {globals: {...phoneGlobals, document: 'off'}}},
+  {files: ['rules/**'], languageOptions: {globals: SHARED_GLOBALS}},
+  {
+    files: APP,
+    languageOptions: {
+      globals: {...phoneGlobals, ...SHARED_GLOBALS, document: 'off'},
+    },
+  },
   {
     files: [...WEB_ONLY, 'e2e/**'].map(place => [place, '**/*.{js,jsx}']),
     languageOptions: {globals: globals.browser},

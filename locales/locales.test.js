@@ -22,11 +22,16 @@ const textsOf = (language, namespace) =>
     ),
   );
 
-const stem = key => key.replace(PLURAL, '');
+/** A plural form's key without its ending. `too_many` is none, as there is no `too_other`. */
+function stem(key, original) {
+  const shortened = key.replace(PLURAL, '');
+  return original.has(`${shortened}_other`) ? shortened : key;
+}
 
-const keysOf = namespace => [
-  ...new Set([...textsOf(DEFAULT_LANGUAGE, namespace).keys()].map(stem)),
-];
+function keysOf(namespace) {
+  const original = textsOf(DEFAULT_LANGUAGE, namespace);
+  return [...new Set([...original.keys()].map(key => stem(key, original)))];
+}
 
 // A form for one number may spell it out, as Arabic does for one and two.
 const placeholders = (key, text) =>
@@ -50,7 +55,7 @@ for (const namespace of NAMESPACES) {
     );
     // i18next takes `_zero` for a count of 0 in any language.
     const isOptional = key =>
-      key.endsWith('_zero') && needed.includes(`${stem(key)}_other`);
+      key.endsWith('_zero') && stem(key, original) !== key;
 
     test(`${name} has every key and each plural form of its language`, () =>
       assertNone(needed.filter(key => !texts.get(key)?.trim())));
@@ -64,9 +69,8 @@ for (const namespace of NAMESPACES) {
 
     test(`${name} has the original's placeholders`, () => {
       const differs = ([key, text]) => {
-        const model = original.get(
-          PLURAL.test(key) ? `${stem(key)}_other` : key,
-        );
+        const model =
+          original.get(`${stem(key, original)}_other`) ?? original.get(key);
         return placeholders(key, text) !== placeholders(key, model ?? '');
       };
       assertNone([...texts].filter(differs).map(entry => entry.join(': ')));
