@@ -13,8 +13,10 @@ async function serve() {
   await app.listen({host: config.host, port: config.port});
   await newSample?.keep();
   jobs.start();
+  // Under npm one Ctrl-C can arrive twice, and the second must not cut the stop short.
+  let stopping;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => app.close());
+    process.on(signal, () => (stopping ??= app.close()));
   }
   console.log(
     greeting({

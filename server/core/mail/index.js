@@ -47,11 +47,12 @@ export function createMail({config, db, clock, secrets, jobs, log}) {
   async function attempt({id, letter: sealed, attempts}) {
     try {
       const letter = secrets.unseal(sealed);
-      const {to, headers} = letter;
+      const {to, headers, icalEvent} = letter;
       await transport.sendMail({
         from: config.mailFrom,
         to,
         headers,
+        icalEvent,
         ...layOut(letter),
       });
       return {state: 'sent', letter: null};
@@ -94,7 +95,7 @@ export function createMail({config, db, clock, secrets, jobs, log}) {
     },
 
     /**
-     * Queues letters, each `{to: {name, address}, language, subject, parts, headers?}`, in
+     * Queues letters, each `{to: {name, address}, language, subject, parts, headers?, icalEvent?}`, in
      * the caller's transaction, and gives their ids. `urgent` ones pass a waiting mailing.
      */
     async queue(trx, letters, {urgent = false} = {}) {

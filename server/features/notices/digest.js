@@ -10,12 +10,14 @@ function digestLetter({reader, event, notices, publicUrl}) {
   const {language, zone, to} = reader;
   const t = mailTexts(language);
   const settingsUrl = `${publicUrl}/events/${event.id}/notifications`;
-  const line = ({kind, data, at}) =>
-    t('notices.line', {
-      // As `replace`, so that no field of a notice can be taken for an option.
-      what: t(`notices.kind.${kind}`, {replace: JSON.parse(data)}),
-      when: `${formatInstant(at, {zone, language})} (${zoneLabel(at, zone)})`,
-    });
+  const when = instant =>
+    `${formatInstant(instant, {zone, language})} (${zoneLabel(instant, zone)})`;
+  function line({kind, data, at}) {
+    const values = JSON.parse(data);
+    // As `replace`, so that no field of a notice can be taken for an option.
+    const replace = {...values, time: values.time && when(values.time)};
+    return `${when(at)}: ${t(`notices.kind.${kind}`, {replace})}`;
+  }
   return {
     to,
     language,

@@ -1,0 +1,26 @@
+import {sideOf} from './sides.js';
+
+/** A file sent in a chat can be read by its members, and by organisers once it is reported. */
+export function createAttachments({db, files}, {partiesOf}, reports) {
+  files.ownedBy('conversation', {
+    canRead: async (caller, {ownerId, url}) =>
+      Boolean(sideOf(await partiesOf(ownerId), caller)) ||
+      (caller.role === 'organiser' && reports.isFileReported(ownerId, url)),
+  });
+
+  return {
+    async attach(caller, conversation, {url, name}) {
+      const owner = {kind: 'conversation', id: conversation.id};
+      const {type, sizeBytes} = await db
+        .transaction()
+        .execute(trx =>
+          files.attach(trx, caller, owner, {
+            url,
+            purpose: 'attachment',
+            field: 'attachment',
+          }),
+        );
+      return {url, name, type, sizeBytes};
+    },
+  };
+}

@@ -1,0 +1,225 @@
+import {randomUUID} from 'node:crypto';
+import {Refusal, invalidField} from '@exhibition/rules/errors';
+import {foldForSearch} from '@exhibition/rules/text';
+import {HOUR} from '@exhibition/rules/time';
+import {lockRow} from '../../core/database.js';
+import {found} from '../../core/replies.js';
+import {
+  columnOf,
+  isBlocked,
+  lastSeqOf,
+  peopleOn,
+  roomsOf,
+  sideOf,
+} from './sides.js';
+
+const searchTextOf = (...names) => names.map(foldForSearch).join(' ');
+
+export function createConversations(services) {
+  const {db, clock, caches, realtime, bus, jobs} = services;
+
+  const parties = caches.create('conversations', async id => {
+    const row = await db
+      .selectFrom('conversations')
+      .select([
+        'id',
+        'eventId',
+        'userId',
+        'exhibitorId',
+        'peerId',
+        'blockedA',
+        'blockedB',
+      ])
+      .where('id', '=', id)
+      .executeTakeFirst();
+    return row && {...row, rooms: roomsOf(row)};
+  });
+
+  /** The conversation and the caller's side of it. To anyone else it does not exist. */
+  async function membership(caller, id) {
+    const conversation = await parties.get(id);
+    return {conversation, side: found(sideOf(conversation, caller))};
+  }
+
+  const announceChange = conversation =>
+    realtime
+      .to(roomsOf(conversation))
+      .emit('chat:update', {conversationId: conversation.id});
+
+  const change = (trx, id, values) =>
+    trx.updateTable('conversations').set(values).where('id', '=', id).execute();
+
+  const locked = async (trx, id) =>
+    found(await lockRow(trx, 'conversations', id, 'lastSeqA'));
+
+  async function findOrCreate({eventId, pairKey, ...sides}) {
+    await db
+      .insertInto('conversations')
+      .values({
+        id: randomUUID(),
+        eventId,
+        pairKey,
+        ...sides,
+        createdAt: clock.iso(),
+      })
+      .onConflict(conflict =>
+        conflict.columns(['eventId', 'pairKey']).doNothing(),
+      )
+      .execute();
+    return findId(eventId, pairKey);
+  }
+
+  const findId = async (eventId, pairKey) =>
+    (
+      await db
+        .selectFrom('conversations')
+        .select('id')
+        .where(eb => eb.and({eventId, pairKey}))
+        .executeTakeFirst()
+    )?.id;
+
+  /** The id of the conversation between `person` and a published stand. */
+  async function withStand(person, exhibitorId) {
+    const {eventId, userId, name, company} = person;
+    const pairKey = `${userId} ${exhibitorId}`;
+    const existing = await findId(eventId, pairKey);
+    if (existing) {
+      return existing;
+    }
+    const stand = found(
+      await services.stands.publishedStand(eventId, exhibitorId),
+    );
+    return findOrCreate({
+      eventId,
+      pairKey,
+      userId,
+      exhibitorId,
+      searchTextA: searchTextOf(name, company),
+      searchTextB: searchTextOf(stand.companyName),
+    });
+  }
+
+  // A leaver's chats go back to the team, who are told of those still unread.
+  async function releaseLeavers(userIds) {
+    const released = await db
+      .updateTable('conversations')
+      .set({assigneeId: null, noticedSeqB: 0, noticesOwedSince: clock.iso()})
+      .where('assigneeId', 'is not', null)
+      .$if(Boolean(userIds), query => query.where('assigneeId', 'in', userIds))
+      .where(({not, exists, selectFrom}) =>
+        not(
+          exists(
+            selectFrom('exhibitorStaff as staff')
+              .select('staff.userId')
+              .whereRef('staff.userId', '=', 'conversations.assigneeId')
+              .whereRef('staff.exhibitorId', '=', 'conversations.exhibitorId'),
+          ),
+        ),
+      )
+      .returningAll()
+      .execute();
+    released.forEach(announceChange);
+  }
+  bus.subscribe('invitations:changed', ({userIds}) =>
+    jobs.inBackground('chat.leavers', () => releaseLeavers(userIds)),
+  );
+  jobs.every('chat.leavers', HOUR, () => releaseLeavers());
+
+  return {
+    membership,
+    announceChange,
+    partiesOf: parties.get,
+
+    async open(caller, {exhibitorId}) {
+      if (exhibitorId && exhibitorId === caller.exhibitorId) {
+        throw invalidField('exhibitorId', 'own_stand');
+      }
+      // Two people can chat once they have swapped cards, and nobody has.
+      return withStand(caller, found(exhibitorId));
+    },
+
+    /** Presence of the other side of these conversations, and of nobody else. */
+    async watch(caller, ids, socket) {
+      const members = await Promise.all(ids.map(id => membership(caller, id)));
+      const others = members
+        .filter(({conversation}) => !isBlocked(conversation))
+        .map(({conversation: {userId, peerId, exhibitorId}, side}) =>
+          side === 'a' ? {userId: peerId, exhibitorId} : {userId},
+        );
+      const idsOf = key => others.map(other => other[key]).filter(Boolean);
+      return services.presence.watch(socket, 'chat', {
+        userIds: idsOf('userId'),
+        exhibitorIds: idsOf('exhibitorId'),
+      });
+    },
+
+    async markRead(caller, id, upTo) {
+      const {conversation, side} = await membership(caller, id);
+      const announce = await db.transaction().execute(async trx => {
+        const row = await locked(trx, id);
+        const seq = Math.min(upTo, lastSeqOf(row));
+        // A colleague's glance must not hide a message from whoever is to answer it.
+        const isGlance =
+          side === 'b' && row.assigneeId && row.assigneeId !== caller.userId;
+        const moves = !isGlance && seq > row[columnOf('readSeq', side)];
+        if (moves) {
+          await change(trx, id, {[columnOf('readSeq', side)]: seq});
+        }
+        const readers = moves
+          ? (await peopleOn(trx, [row]))(row, side)
+          : [caller.userId];
+        const isCaughtUp = seq === lastSeqOf(row);
+        const announceNotices = await services.notices.settle(
+          trx,
+          id,
+          isCaughtUp ? readers : [],
+        );
+        return () => {
+          announceNotices();
+          realtime
+            .to(moves ? conversation.rooms : [])
+            .emit('chat:read', {conversationId: id, side, seq});
+        };
+      });
+      announce();
+    },
+
+    async assign(caller, id, assigneeId) {
+      const {conversation, side} = await membership(caller, id);
+      if (side !== 'b' || !conversation.exhibitorId) {
+        throw new Refusal('forbidden');
+      }
+      const {peer} = await services.chat.inbox.one(caller, id);
+      const announceNotices = await db.transaction().execute(async trx => {
+        const row = await locked(trx, id);
+        if (
+          assigneeId &&
+          !(await peopleOn(trx, [row]))(row, 'b').includes(assigneeId)
+        ) {
+          throw invalidField('assigneeId', 'not_allowed');
+        }
+        await change(trx, id, {assigneeId});
+        const isNews =
+          assigneeId && ![caller.userId, row.assigneeId].includes(assigneeId);
+        return services.notices.post(trx, [
+          {
+            eventId: caller.eventId,
+            userIds: isNews ? [assigneeId] : [],
+            kind: 'chat_assigned',
+            subjectId: id,
+            data: {name: peer.name, by: caller.name},
+          },
+        ]);
+      });
+      announceNotices();
+      announceChange(conversation);
+    },
+
+    async setBlocked(caller, id, blocked) {
+      const {conversation, side} = await membership(caller, id);
+      await change(db, id, {[columnOf('blocked', side)]: Number(blocked)});
+      parties.invalidate([id]);
+      announceChange(conversation);
+    },
+  };
+}
