@@ -10,7 +10,7 @@ import {pathToFileURL} from 'node:url';
 import {promisify} from 'node:util';
 import {readJson} from '../../scripts/lib/files.js';
 import {ROOT} from '../../scripts/lib/run.js';
-import {stands} from '../../server/features/sample/content/index.js';
+import {showName, stands} from '../../server/features/sample/content/index.js';
 import {apiClient} from '../../server/testing/client.js';
 import {freePort} from '../../server/testing/scratch.js';
 import {sampleSignIns} from '../../server/testing/server.js';
@@ -43,21 +43,25 @@ async function greetingOf(server) {
 
 async function visitSampleShow(name, greeting) {
   const [origin] = greeting.match(/(?<=running at )\S+/);
-  const {organiser, exhibitor, visitor} = sampleSignIns(greeting);
   const server = {origin, anonymous: apiClient(origin)};
-  for (const {email, password} of [organiser, exhibitor, visitor]) {
-    await firstSignIn(server, email, password);
-  }
-  const [, show] = greeting.match(/sample show "(.*)"/);
+  const {organiser, exhibitor, visitor} = sampleSignIns(greeting);
+  const [guest] = await Promise.all(
+    [visitor, exhibitor, organiser].map(({email, password}) =>
+      firstSignIn(server, email, password),
+    ),
+  );
+  const [event] = (await guest.must('GET', '/events')).items;
+  const hall = await guest.must('GET', `/events/${event.id}/exhibitors`);
+  assert.equal(hall.items.length, stands.length);
 
   await browse(name, origin, async ({openPage}) => {
     const phone = await openPage();
     await signIn(phone, visitor.email, PASSWORD);
-    await see(phone, new RegExp(stands.map(s => s.companyName).join('|')));
+    await see(phone, showName);
 
     const desk = await openPage({path: '/console', viewport: 'desk'});
     await signIn(desk, organiser.email, PASSWORD);
-    await see(desk, show);
+    await see(desk, showName);
   });
 }
 
