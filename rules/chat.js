@@ -33,14 +33,15 @@ export const messageInput = shape({
     name: line(CHAT_LIMITS.fileName).required(),
   }),
   productId: id(),
+  card: flag(),
 });
 
 /** Problems between the fields of a whole message. */
-export const messageProblems = ({text, attachment}) =>
-  text || attachment ? undefined : {text: {code: 'required'}};
+export const messageProblems = ({text, attachment, card}) =>
+  text || attachment || card ? undefined : {text: {code: 'required'}};
 
 export const conversationInput = checked(
-  shape({exhibitorId: id(), userId: id()}),
+  shape({exhibitorId: id(), userId: id(), asStand: flag()}),
   'required',
   ({exhibitorId, userId}) => Boolean(exhibitorId) !== Boolean(userId),
 );

@@ -31,6 +31,8 @@ export async function up(db) {
     .addColumn('exhibitorId', 'text', partyIn('exhibitors'))
     .addColumn('peerId', 'text', partyIn('users'))
     .addColumn('assigneeId', 'text', pointingTo('users'))
+    // Set once someone has written in it. A note about a meeting starts no chat.
+    .addColumn('isStarted', 'integer', startingAt(0))
     .addColumn('lastMessageAt', 'text')
     // Set with a message and cleared once its notices are written, so a crash loses none.
     .addColumn('noticesOwedSince', 'text')
@@ -60,6 +62,7 @@ export async function up(db) {
     .addColumn('clientId', 'text', required)
     .addColumn('text', 'text', required)
     .addColumn('fileUrl', 'text')
+    .addColumn('cardOf', 'text')
     // What the message carries besides text, such as an attachment or a product.
     .addColumn('extras', 'text')
     .addColumn('createdAt', 'text', required)
@@ -71,6 +74,10 @@ export async function up(db) {
     .on('messages')
     .columns(['conversationId', 'seq'])
     .where(sql.ref('fileUrl'), 'is not', null)
+    .execute();
+
+  await index(db, 'messages', 'cardOf')
+    .where(sql.ref('cardOf'), 'is not', null)
     .execute();
 
   await db.schema

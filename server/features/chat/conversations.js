@@ -1,6 +1,4 @@
-import {randomUUID} from 'node:crypto';
 import {Refusal, invalidField} from '@exhibition/rules/errors';
-import {foldForSearch} from '@exhibition/rules/text';
 import {HOUR} from '@exhibition/rules/time';
 import {lockRow} from '../../core/database.js';
 import {found} from '../../core/replies.js';
@@ -12,8 +10,6 @@ import {
   roomsOf,
   sideOf,
 } from './sides.js';
-
-const searchTextOf = (...names) => names.map(foldForSearch).join(' ');
 
 export function createConversations(services) {
   const {db, clock, caches, realtime, bus, jobs} = services;
@@ -29,6 +25,7 @@ export function createConversations(services) {
         'peerId',
         'blockedA',
         'blockedB',
+        'isStarted',
       ])
       .where('id', '=', id)
       .executeTakeFirst();
@@ -51,53 +48,6 @@ export function createConversations(services) {
 
   const locked = async (trx, id) =>
     found(await lockRow(trx, 'conversations', id, 'lastSeqA'));
-
-  async function findOrCreate({eventId, pairKey, ...sides}) {
-    await db
-      .insertInto('conversations')
-      .values({
-        id: randomUUID(),
-        eventId,
-        pairKey,
-        ...sides,
-        createdAt: clock.iso(),
-      })
-      .onConflict(conflict =>
-        conflict.columns(['eventId', 'pairKey']).doNothing(),
-      )
-      .execute();
-    return findId(eventId, pairKey);
-  }
-
-  const findId = async (eventId, pairKey) =>
-    (
-      await db
-        .selectFrom('conversations')
-        .select('id')
-        .where(eb => eb.and({eventId, pairKey}))
-        .executeTakeFirst()
-    )?.id;
-
-  /** The id of the conversation between `person` and a published stand. */
-  async function withStand(person, exhibitorId) {
-    const {eventId, userId, name, company} = person;
-    const pairKey = `${userId} ${exhibitorId}`;
-    const existing = await findId(eventId, pairKey);
-    if (existing) {
-      return existing;
-    }
-    const stand = found(
-      await services.stands.publishedStand(eventId, exhibitorId),
-    );
-    return findOrCreate({
-      eventId,
-      pairKey,
-      userId,
-      exhibitorId,
-      searchTextA: searchTextOf(name, company),
-      searchTextB: searchTextOf(stand.companyName),
-    });
-  }
 
   // A leaver's chats go back to the team, who are told of those still unread.
   async function releaseLeavers(userIds) {
@@ -129,14 +79,7 @@ export function createConversations(services) {
     membership,
     announceChange,
     partiesOf: parties.get,
-
-    async open(caller, {exhibitorId}) {
-      if (exhibitorId && exhibitorId === caller.exhibitorId) {
-        throw invalidField('exhibitorId', 'own_stand');
-      }
-      // Two people can chat once they have swapped cards, and nobody has.
-      return withStand(caller, found(exhibitorId));
-    },
+    forget: id => parties.invalidate([id]),
 
     /** Presence of the other side of these conversations, and of nobody else. */
     async watch(caller, ids, socket) {

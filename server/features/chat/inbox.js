@@ -199,6 +199,16 @@ export function createInbox({db}) {
       };
     },
 
+    /** Whether `ownerId` has sent their card in a conversation that `reader` is in. */
+    hasSentCard: async (reader, ownerId) =>
+      Boolean(
+        await visibleTo(reader)
+          .innerJoin('messages as m', 'm.conversationId', 'c.id')
+          .select('c.id')
+          .where('m.cardOf', '=', ownerId)
+          .executeTakeFirst(),
+      ),
+
     summary(caller) {
       const {unread, unanswered} = conditions(caller);
       return visibleTo(caller)

@@ -9,7 +9,15 @@ import {createWriter} from './writer.js';
 const CATCH_UP_PAGE = 200;
 const HISTORY_PAGE = 50;
 
-export function createMessages(services, {membership, announceChange}) {
+const chipOf = ({id, exhibitorId, name, translations, imageUrl}) => ({
+  id,
+  exhibitorId,
+  name,
+  translations,
+  imageUrl,
+});
+
+export function createMessages(services, {membership, announceChange, forget}) {
   const {config, db, clock, realtime, limits} = services;
   const writer = createWriter(services);
   const sent = limits.create('chat', {
@@ -21,39 +29,62 @@ export function createMessages(services, {membership, announceChange}) {
   // Started with the first socket, so that the first message does not wait for it.
   realtime.onConnect(writer.start);
 
-  async function extrasOf(caller, conversation, {attachment, productId}) {
-    const extras = {};
-    if (productId) {
-      // The question matters more than its chip, which may have gone while it was queued.
-      const product = await services.stands.productChip(
-        caller.eventId,
-        productId,
-      );
-      const {id, exhibitorId, name, translations, imageUrl} = product ?? {};
-      extras.product = product && {
-        id,
-        exhibitorId,
-        name,
-        translations,
-        imageUrl,
-      };
-    }
-    if (attachment) {
-      extras.attachment = await services.chat.attachments.attach(
-        caller,
-        conversation,
-        attachment,
-      );
-    }
-    return JSON.stringify(extras);
+  async function extrasOf(caller, conversation, {attachment, productId, card}) {
+    // The question matters more than its chip, which may have gone while it was queued.
+    const product =
+      productId &&
+      (await services.stands.productChip(caller.eventId, productId));
+    return {
+      product: product && chipOf(product),
+      attachment:
+        attachment &&
+        (await services.chat.attachments.attach(
+          caller,
+          conversation,
+          attachment,
+        )),
+      card: card ? {userId: caller.userId} : undefined,
+    };
   }
 
-  // Repeats count too, and change nothing: the first attempt may have died before counting.
-  const countStart = (caller, {id, exhibitorId}) =>
-    services.stats.record(db, caller, {id, type: 'chat_start', exhibitorId});
+  const draftOf = (
+    caller,
+    {conversation, side},
+    {clientId, text = ''},
+    extras,
+  ) => ({
+    id: randomUUID(),
+    conversationId: conversation.id,
+    side,
+    senderId: caller.userId,
+    senderName: caller.name,
+    clientId,
+    text,
+    fileUrl: extras?.attachment?.url ?? null,
+    cardOf: extras?.card?.userId ?? null,
+    extras: extras ? JSON.stringify(extras) : null,
+    createdAt: clock.iso(),
+  });
+
+  // Runs before the acknowledgement, so that after a crash the resent message counts it.
+  async function countStart(caller, {id, exhibitorId}) {
+    await db.transaction().execute(async trx => {
+      await trx
+        .updateTable('conversations')
+        .set({isStarted: 1})
+        .where('id', '=', id)
+        .execute();
+      await services.stats.record(trx, caller, {
+        id,
+        type: 'chat_start',
+        exhibitorId,
+      });
+    });
+    forget(id);
+  }
 
   /** Stores a message, tells the members, and gives it once it is committed. */
-  async function deliver(caller, conversation, draft) {
+  async function deliver(conversation, draft) {
     const {seq, claimed, repeated, error} = await writer.write(draft);
     if (error) {
       throw new Refusal(error);
@@ -65,15 +96,11 @@ export function createMessages(services, {membership, announceChange}) {
     if (claimed) {
       announceChange(conversation);
     }
-    if (message.seq === 1 && message.conversationId === conversation.id) {
-      await countStart(caller, conversation);
-    }
     return message;
   }
 
   return {
     close: writer.close,
-    deliver,
 
     /** Checks a message and gives its `draft`. Runs in the order in which a socket sent. */
     async prepare(caller, input) {
@@ -82,24 +109,37 @@ export function createMessages(services, {membership, announceChange}) {
         throw new Refusal('invalid', {fields});
       }
       await sent.spend(caller.userId);
-      const {conversation, side} = await membership(
-        caller,
-        input.conversationId,
+      const member = await membership(caller, input.conversationId);
+      const {conversation} = member;
+      const {eventId, userId, peerId} = conversation;
+      if (
+        peerId &&
+        !(await services.cards.areContacts(eventId, userId, peerId))
+      ) {
+        throw new Refusal('forbidden');
+      }
+      const hasExtras = input.attachment || input.productId || input.card;
+      const extras = hasExtras && (await extrasOf(caller, conversation, input));
+      return {conversation, draft: draftOf(caller, member, input, extras)};
+    },
+
+    async send(caller, {conversation, draft}) {
+      const message = await deliver(conversation, draft);
+      if (
+        !conversation.isStarted &&
+        message.conversationId === conversation.id
+      ) {
+        await countStart(caller, conversation);
+      }
+      return message;
+    },
+
+    async postNote(caller, conversationId, clientId, extras) {
+      const member = await membership(caller, conversationId);
+      return deliver(
+        member.conversation,
+        draftOf(caller, member, {clientId}, extras),
       );
-      const hasExtras = input.attachment || input.productId;
-      const draft = {
-        id: randomUUID(),
-        conversationId: conversation.id,
-        side,
-        senderId: caller.userId,
-        senderName: caller.name,
-        clientId: input.clientId,
-        text: input.text ?? '',
-        fileUrl: input.attachment?.url ?? null,
-        extras: hasExtras ? await extrasOf(caller, conversation, input) : null,
-        createdAt: clock.iso(),
-      };
-      return {conversation, draft};
     },
 
     /** A message that the caller has sent here before, if `clientId` names one. */

@@ -18,6 +18,8 @@ export const message = record({
   clientId: text,
   text,
   createdAt: text,
+  card: record({userId: text}),
+  meeting: anyRecord,
   attachment: record({url: text, name: text, type: text, sizeBytes: count}),
   product: record({
     id: text,

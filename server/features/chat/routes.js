@@ -26,7 +26,7 @@ const inboxQuery = shape({
   cursor: cursorInput,
 });
 
-function conversationRoutes({inbox, conversations, messages}) {
+function conversationRoutes({inbox, pairs, conversations, messages}) {
   const access = 'invitee';
   const changing = (name, options, change) =>
     route(
@@ -67,7 +67,7 @@ function conversationRoutes({inbox, conversations, messages}) {
         reply: conversation,
       },
       async ({caller, body}) =>
-        inbox.one(caller, await conversations.open(caller, body)),
+        inbox.one(caller, await pairs.open(caller, body)),
     ),
     route(
       `GET ${ONE}`,

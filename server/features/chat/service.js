@@ -2,22 +2,43 @@ import {createAttachments} from './attachments.js';
 import {createConversations} from './conversations.js';
 import {createInbox} from './inbox.js';
 import {createMessages} from './messages.js';
+import {createPairs} from './pairs.js';
 import {createReports} from './reports.js';
 import {createTeam} from './team.js';
 import {scheduleUnreadNotices} from './unreadNotices.js';
 
 export function createChat(services) {
   const conversations = createConversations(services);
+  const pairs = createPairs(services);
+  const inbox = createInbox(services);
   const messages = createMessages(services, conversations);
   const reports = createReports(services, conversations);
   scheduleUnreadNotices(services);
   return {
+    pairs,
+    inbox,
     conversations,
     messages,
     reports,
     attachments: createAttachments(services, conversations, reports),
-    inbox: createInbox(services),
     team: createTeam(services),
     close: messages.close,
+    isBlocked: pairs.isBlocked,
+    hasSentCard: inbox.hasSentCard,
+
+    /**
+     * Shows something that `caller` did, such as `{meeting}`, in the thread between a person
+     * and a stand, live or not. A thread that cannot take it, being blocked, is left alone.
+     */
+    async postNote(caller, {userId, exhibitorId}, clientId, extras) {
+      try {
+        const id = await pairs.withStand(caller.eventId, userId, exhibitorId);
+        return await messages.postNote(caller, id, clientId, extras);
+      } catch (error) {
+        if (!['blocked', 'not_found'].includes(error.code)) {
+          throw error;
+        }
+      }
+    },
   };
 }

@@ -19,8 +19,8 @@ export const chatSocketEvents = ({chat: {conversations, messages}}) => [
         return message && {message};
       },
     },
-    async ({caller, prepared: {conversation, draft}}) => ({
-      message: await messages.deliver(caller, conversation, draft),
+    async ({caller, prepared}) => ({
+      message: await messages.send(caller, prepared),
     }),
   ),
   socketEvent(

@@ -7,9 +7,9 @@ import {columnOf, otherSide, peopleOn} from './sides.js';
 const GRACE = 2 * SECOND;
 const EXCERPT = 120;
 
-function excerptOf({text, attachment}) {
+function excerptOf({text, attachment, card}) {
   const characters = Array.from(
-    (text || attachment?.name || '').replace(/\s+/g, ' '),
+    (text || attachment?.name || (card ? '📇' : '')).replace(/\s+/g, ' '),
   );
   return (
     characters.slice(0, EXCERPT).join('') +
@@ -49,7 +49,11 @@ export function scheduleUnreadNotices(services) {
       .where('id', 'in', ids)
       .execute();
 
-    const notices = owed.map(({conversation, side, seq}) => {
+    // A meeting sends notices of its own, which say more.
+    const unnoticed = owed.filter(
+      ({conversation, seq}) => !messageAt(conversation.id, seq).meeting,
+    );
+    const notices = unnoticed.map(({conversation, side, seq}) => {
       const {id, eventId, assigneeId} = conversation;
       const message = messageAt(id, seq);
       return {
