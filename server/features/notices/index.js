@@ -22,7 +22,7 @@ const notice = record({
   read: yesNo,
 });
 
-const settings = record({muted: many(text), mail: yesNo});
+const settings = record({muted: many(text), mail: yesNo, canMail: yesNo});
 
 const routes = ({notices}) => [
   route(

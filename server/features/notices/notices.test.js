@@ -95,7 +95,7 @@ test('nobody who opted out, muted the kind or was revoked is mailed', async t =>
   ];
   assert.deepEqual(
     await staff.must('PATCH', '/me/notice-settings', {mail: false}),
-    {muted: [], mail: false},
+    {muted: [], mail: false, canMail: true},
   );
   await colleague.must('PATCH', '/me/notice-settings', {muted: ['chat']});
   await visitor.say('Anyone?');

@@ -30,7 +30,11 @@ export function createNotices(services) {
       .select('settings')
       .where('userId', '=', userId)
       .executeTakeFirst();
-    return {...DEFAULT_NOTICE_SETTINGS, ...(row && JSON.parse(row.settings))};
+    return {
+      ...DEFAULT_NOTICE_SETTINGS,
+      ...(row && JSON.parse(row.settings)),
+      canMail: services.mail.isConfigured,
+    };
   }
 
   const upsert = (trx, rows) =>
@@ -133,7 +137,7 @@ export function createNotices(services) {
 
     async changeSettings(userId, changes) {
       const merged = {...(await settingsOf(userId)), ...changes};
-      const settings = JSON.stringify(merged);
+      const settings = JSON.stringify({muted: merged.muted, mail: merged.mail});
       await db
         .insertInto('noticeSettings')
         .values({userId, settings})

@@ -6,7 +6,7 @@ import {ScreenWidthContext, columnStyle} from './screenWidth';
 
 const BACKGROUNDS = {
   page: colors.page,
-  white: colors.surface,
+  surface: colors.surface,
   navy: colors.primary,
 };
 
