@@ -6,8 +6,10 @@ import {PASSWORD} from './server';
 
 export const see = async text => (await screen.findAllByText(text))[0];
 
-export const press = async name =>
+/** Presses the topmost such button, and does not wait for what that starts. */
+export async function press(name) {
   fireEvent.press((await screen.findAllByRole('button', {name})).at(-1));
+}
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

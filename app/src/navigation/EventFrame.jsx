@@ -3,13 +3,15 @@ import {isLive, opensAt, phaseAt} from '@exhibition/rules/events';
 import {AreasContext} from '../hooks/useAreas';
 import {CurrentEventContext} from '../hooks/useCurrentEvent';
 import useServerNow from '../hooks/useServerNow';
-import {useEventQuery} from '../store/events';
+import {useEventQuery, useEventsQuery} from '../store/events';
 import {areas} from './areas';
 
 /** Gives its screens the open event, which stays defined for as long as they are mounted. */
 export default function EventFrame({event, children}) {
   // Its answer updates `event`, and its refusal closes it.
   useEventQuery({eventId: event.id}, {refetchOnMountOrArgChange: true});
+  // Keeps the stored list current, since an offline launch goes by it.
+  useEventsQuery();
 
   const now = useServerNow([opensAt(event), event.startsAt, event.endsAt]);
   const phase = phaseAt(event, now);
