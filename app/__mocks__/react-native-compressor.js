@@ -1,0 +1,1 @@
+export const Image = {compress: async uri => uri};
