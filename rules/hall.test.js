@@ -31,7 +31,7 @@ test('an excerpt is a short, whole start of its text', () => {
       const start = excerptOf(text).replace(/…$/, '');
       return (
         start.isWellFormed() &&
-        Buffer.byteLength(start) <= 100 &&
+        new TextEncoder().encode(start).length <= 100 &&
         text.replace(/\s+/g, ' ').startsWith(start)
       );
     }),

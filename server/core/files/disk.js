@@ -4,7 +4,7 @@ import {createWriteStream, mkdirSync} from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {pipeline} from 'node:stream/promises';
-import {Refusal} from '@exhibition/rules/errors';
+import {Refusal, invalidField} from '@exhibition/rules/errors';
 import {isId} from '../access.js';
 
 export function createDisk({config, clock}) {
@@ -38,7 +38,10 @@ export function createDisk({config, clock}) {
       const spooled = path.join(incoming, `${clock.now()}-${randomUUID()}`);
       const sink = createWriteStream(spooled);
       try {
-        await pipeline(source, sink);
+        await pipeline(source, sink).catch(error => {
+          // A failing disk is a fault of the server. A cancelled or cut-off upload is not.
+          throw error.syscall ? error : invalidField('file', 'invalid');
+        });
         return await use(spooled, sink.bytesWritten);
       } finally {
         await remove(spooled);

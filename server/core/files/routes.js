@@ -62,26 +62,30 @@ export function fileRoutes({access, files}) {
     } catch (error) {
       // A client hears the refusal only once it has finished sending.
       part.file.resume();
-      // A cancelled or cut-off upload is no fault of the server. A failing disk is.
-      throw error === part.file.errored && !error.syscall
-        ? invalidField('file', 'invalid')
-        : error;
+      throw error;
     }
   }
 
   async function read({caller, method, params, query}, reply) {
     const file = await files.readable(caller, params.key, query.size);
     const isPdf = file.type === 'pdf';
-    const onDisk = await fs.stat(file.path).catch(asMissing);
-    reply
-      .type(MEDIA_TYPES[file.type])
-      .header('content-length', onDisk.size)
-      .headers(FILE_HEADERS)
-      .headers(isPdf ? downloadHeaders(file.name) : PICTURE_HEADERS);
-    if (isPdf && method === 'GET') {
+    const isThumb = query.size === 'thumb';
+    if (isPdf && !isThumb && method === 'GET') {
       await file.noteDownload();
     }
-    return (await fs.open(file.path).catch(asMissing)).createReadStream();
+    const content = await (
+      isThumb
+        ? fs.readFile(file.path)
+        : fs.open(file.path).then(handle => handle.createReadStream())
+    ).catch(asMissing);
+    if (!isThumb) {
+      reply.header('content-length', file.sizeBytes);
+    }
+    reply
+      .type(MEDIA_TYPES[file.type])
+      .headers(FILE_HEADERS)
+      .headers(isPdf ? downloadHeaders(file.name) : PICTURE_HEADERS);
+    return content;
   }
 
   const reading = {

@@ -16,7 +16,8 @@ async function uploadArt({files}, caller, stand) {
   const upload = async (purpose, bytes) =>
     (await files.storeBytes(caller, purpose, await bytes, stand.key)).url;
   const drawn = svg => sharp(Buffer.from(svg));
-  const photo = svg => drawn(svg).jpeg({quality: 95}).toBuffer();
+  const photo = svg =>
+    drawn(svg).jpeg({quality: 95, optimiseCoding: false}).toBuffer();
   const [logoUrl, bannerUrl, brochureUrl, ...imageUrls] = await Promise.all([
     upload('logo', drawn(logoSvg(stand)).png().toBuffer()),
     upload('banner', photo(bannerSvg(stand))),

@@ -2,6 +2,7 @@
 // from a stand in step with it.
 import {excerptOf} from '@exhibition/rules/hall';
 import {inEveryLanguage, searchable} from '@exhibition/rules/standSearch';
+import {toIso, toMillis} from '@exhibition/rules/time';
 import {lockRow} from '../../core/database.js';
 import {found} from '../../core/replies.js';
 import {
@@ -47,6 +48,14 @@ export const derivedColumns = (stand, products) => ({
 });
 
 export function createChanges({db, clock, files, bus, realtime}) {
+  // `updatedAt` always moves on, even within a millisecond, since cached replies depend on it.
+  const touch = (trx, {id, updatedAt}) =>
+    trx
+      .updateTable('exhibitors')
+      .set({updatedAt: toIso(Math.max(clock.now(), toMillis(updatedAt) + 1))})
+      .where('id', '=', id)
+      .execute();
+
   async function settle(trx, id, isVisible) {
     const stand = fromRow(
       await trx
@@ -68,7 +77,7 @@ export function createChanges({db, clock, files, bus, realtime}) {
     if (isVisible) {
       await trx
         .updateTable('exhibitors')
-        .set({...derivedColumns(stand, products), updatedAt: clock.iso()})
+        .set(derivedColumns(stand, products))
         .where('id', '=', id)
         .execute();
     }
@@ -89,6 +98,9 @@ export function createChanges({db, clock, files, bus, realtime}) {
         found(await lockRow(trx, 'exhibitors', exhibitorId)),
       );
       isVisible = showsIf(stand);
+      if (isVisible) {
+        await touch(trx, stand);
+      }
       const outcome = await work(trx, stand);
       await settle(trx, exhibitorId, isVisible);
       return outcome;

@@ -91,12 +91,10 @@ export function createDrafts({clock, files}, changeStand) {
         async (trx, stand) => {
           requireVersion(stand, version);
           const draft = toRow(await draftOf(trx, stand));
-          const now = clock.iso();
           return update(trx, stand, {
             ...draft,
             published: 1,
-            publishedAt: now,
-            updatedAt: now,
+            publishedAt: clock.iso(),
           });
         },
         () => true,

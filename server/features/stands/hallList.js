@@ -1,12 +1,10 @@
 // Everyone reads the same hall list, so it is built once per change and language and then
 // kept as the bytes that are sent.
-import {promisify} from 'node:util';
-import zlib from 'node:zlib';
 import {byPosition} from '@exhibition/rules/hall';
 import {LANGUAGES, localised} from '@exhibition/rules/languages';
 import {HOUR} from '@exhibition/rules/time';
-import {fastHash} from '../../core/secrets.js';
-import {categoriesOf, publishedStands} from './rows.js';
+import {pack, revisionOf} from './packed.js';
+import {categoriesOf} from './rows.js';
 
 const NEW_PRODUCTS = 12;
 const CARD_COLUMNS = [
@@ -30,8 +28,6 @@ export const listKey = (eventId, language = ORIGINAL) =>
 
 export const listKeys = eventId =>
   [ORIGINAL, ...LANGUAGES].map(language => listKey(eventId, language));
-
-const gzip = promisify(zlib.gzip);
 
 function cardOf({summary, ...columns}, language) {
   const {productCount, productImages, newest} = summary;
@@ -59,7 +55,10 @@ const newProductsOf = (stands, language) =>
 export function createHallLists({db, caches, bus}) {
   async function build(key) {
     const [eventId, language] = key.split(' ');
-    const rows = await publishedStands(db, eventId)
+    const rows = await db
+      .selectFrom('exhibitors')
+      .where('eventId', '=', eventId)
+      .where('published', '=', 1)
       .select([...CARD_COLUMNS, 'summary'])
       .execute();
     const stands = rows
@@ -76,15 +75,13 @@ export function createHallLists({db, caches, bus}) {
       })),
       newProducts: newProductsOf(stands, language),
     };
-    // Taken from the content, so that every node and every restart agrees on it.
-    const revision = fastHash(JSON.stringify(parts)).slice(0, 16);
-    const list = {revision, ...parts};
-    const plain = Buffer.from(JSON.stringify(list));
+    const list = {revision: revisionOf(JSON.stringify(parts)), ...parts};
+    let packed;
     return {
       list,
-      plain,
-      gzipped: await gzip(plain, {level: 9}),
       exhibitorIds: new Set(rows.map(({id}) => id)),
+      // Not before it is asked for: open halls need only what has changed.
+      packed: () => (packed ??= pack(JSON.stringify(list))),
     };
   }
 

@@ -1,13 +1,17 @@
 // Who sees what of a stand: its staff see all, and others only what is published.
+import {LRUCache} from 'lru-cache';
 import {fileUrl} from '@exhibition/rules/files';
+import {MB} from '@exhibition/rules/limits';
 import {found} from '../../core/replies.js';
 import {previewOf} from './drafts.js';
+import {pack} from './packed.js';
 import {
   FILE_OWNER,
   contentOf,
   fromRow,
-  publishedProducts,
-  tileOf,
+  isShownIn,
+  productsWithStand,
+  shownTiles,
 } from './rows.js';
 
 export function createReading(services) {
@@ -68,19 +72,30 @@ export function createReading(services) {
     },
   });
 
+  const staffOf = exhibitorId =>
+    db
+      .selectFrom('exhibitorStaff')
+      .select(['userId', 'name'])
+      .where('exhibitorId', '=', exhibitorId)
+      .orderBy('name')
+      .orderBy('userId')
+      .execute();
+
   /** `stand` with all that its screen shows. */
   const whole = async stand => ({
     ...stand,
     products: await contentOf(db, 'products', stand.id),
     documents: await contentOf(db, 'documents', stand.id),
-    staff: await db
-      .selectFrom('exhibitorStaff')
-      .select(['userId', 'name'])
-      .where('exhibitorId', '=', stand.id)
-      .orderBy('name')
-      .orderBy('userId')
-      .execute(),
+    staff: await staffOf(stand.id),
   });
+
+  // A key holds all that its reply depends on, so no entry can go stale.
+  const packedStands = new LRUCache({
+    maxSize: 32 * MB,
+    sizeCalculation: ({gzipped}) => gzipped.length,
+  });
+
+  const productById = id => productsWithStand(db).where('products.id', '=', id);
 
   const load = async id =>
     fromRow(found(await standById(id).selectAll().executeTakeFirst()));
@@ -93,13 +108,26 @@ export function createReading(services) {
     preview: async ({exhibitorId}) =>
       whole(await previewOf(db, await load(exhibitorId))),
 
-    async stand(caller, exhibitorId) {
+    /** The whole stand, turned into JSON by `serialise` and packed. */
+    async packedStand(caller, exhibitorId, serialise) {
       const stand = await load(exhibitorId);
-      if (stand.published && stand.eventId === caller.eventId) {
-        return whole(stand);
+      if (!isShownIn(caller.eventId)(stand)) {
+        found(caller.exhibitorId === exhibitorId);
+        return pack(serialise(await whole(await previewOf(db, stand))));
       }
-      found(caller.exhibitorId === exhibitorId);
-      return whole(await previewOf(db, stand));
+      const {updatedAt, gridX, gridY, category} = stand;
+      const key = JSON.stringify([
+        exhibitorId,
+        updatedAt,
+        gridX,
+        gridY,
+        category,
+        await staffOf(exhibitorId),
+      ]);
+      const packed =
+        packedStands.get(key) ?? (await pack(serialise(await whole(stand))));
+      packedStands.set(key, packed);
+      return packed;
     },
 
     async productsOf(caller, exhibitorId) {
@@ -108,25 +136,13 @@ export function createReading(services) {
     },
 
     async product(caller, productId) {
-      const product = found(
-        await db
-          .selectFrom('products')
-          .innerJoin('exhibitors', 'exhibitors.id', 'products.exhibitorId')
-          .selectAll('products')
-          .select('companyName')
-          .where('products.id', '=', productId)
-          .executeTakeFirst(),
-      );
+      const product = found(await productById(productId).executeTakeFirst());
       found(await canSee(caller, product.exhibitorId));
       return fromRow(product);
     },
 
-    async productChip(eventId, productId) {
-      const row = await publishedProducts(db, eventId)
-        .where('products.id', '=', productId)
-        .executeTakeFirst();
-      return row && tileOf(fromRow(row));
-    },
+    productChip: async (eventId, productId) =>
+      (await shownTiles(productById(productId), eventId))[0],
 
     /**
      * Those of `reports` (`{exhibitorId, productId?}`) that visitors to the event could have
@@ -139,9 +155,8 @@ export function createReading(services) {
       ];
       const stands = await trx
         .selectFrom('exhibitors')
-        .select('id')
+        .select(['id', 'eventId'])
         .where('id', 'in', among('exhibitorId'))
-        .where('eventId', '=', eventId)
         .where('publishedAt', 'is not', null)
         .execute();
       const products = await trx
@@ -149,7 +164,9 @@ export function createReading(services) {
         .select(['id', 'exhibitorId'])
         .where('id', 'in', among('productId'))
         .execute();
-      const shown = new Set(stands.map(({id}) => id));
+      const shown = new Set(
+        stands.filter(stand => stand.eventId === eventId).map(({id}) => id),
+      );
       const standOf = new Map(
         products.map(({id, exhibitorId}) => [id, exhibitorId]),
       );

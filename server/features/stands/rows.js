@@ -45,18 +45,23 @@ export async function categoriesOf(trx, eventId) {
   return rows.map(fromRow);
 }
 
-export const publishedStands = (trx, eventId) =>
+/**
+ * Products with their stand's name and state, for `isShownIn`. Were the event a condition of
+ * the query, SQLite would walk all of its products instead of looking up the wanted ones.
+ */
+export const productsWithStand = trx =>
   trx
-    .selectFrom('exhibitors')
-    .where('exhibitors.eventId', '=', eventId)
-    .where('published', '=', 1);
-
-/** The products that visitors can see, with their company's name. */
-export const publishedProducts = (trx, eventId) =>
-  publishedStands(trx, eventId)
-    .innerJoin('products', 'products.exhibitorId', 'exhibitors.id')
+    .selectFrom('products')
+    .innerJoin('exhibitors', 'exhibitors.id', 'products.exhibitorId')
     .selectAll('products')
-    .select('companyName');
+    .select(['companyName', 'eventId', 'published']);
+
+export const isShownIn = eventId => row =>
+  row.published === 1 && row.eventId === eventId;
+
+/** Those rows of a `productsWithStand` query that the event's visitors can see, as tiles. */
+export const shownTiles = async (query, eventId) =>
+  (await query.execute()).filter(isShownIn(eventId)).map(fromRow).map(tileOf);
 
 /** A product as it is shown outside its stand. */
 export const tileOf = ({

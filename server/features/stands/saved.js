@@ -1,5 +1,5 @@
 import {found} from '../../core/replies.js';
-import {fromRow, publishedProducts, publishedStands, tileOf} from './rows.js';
+import {isShownIn, productsWithStand, shownTiles} from './rows.js';
 
 /** Saved stands and favourite products. They stay saved, unseen, while a stand is unpublished. */
 export function createSaved({db, clock}, {publishedStand, productChip}) {
@@ -26,22 +26,23 @@ export function createSaved({db, clock}, {publishedStand, productChip}) {
 
     async list({eventId, userId}) {
       const latestFirst = query =>
-        query.where('userId', '=', userId).orderBy('savedAt', 'desc').execute();
+        query.where('userId', '=', userId).orderBy('savedAt', 'desc');
       const stands = await latestFirst(
-        publishedStands(db, eventId)
-          .innerJoin('savedStands', 'savedStands.exhibitorId', 'exhibitors.id')
-          .select('id'),
-      );
-      const products = await latestFirst(
-        publishedProducts(db, eventId).innerJoin(
+        db
+          .selectFrom('savedStands')
+          .innerJoin('exhibitors', 'exhibitors.id', 'savedStands.exhibitorId')
+          .select(['id', 'eventId', 'published']),
+      ).execute();
+      const favourites = latestFirst(
+        productsWithStand(db).innerJoin(
           'favourites',
           'favourites.productId',
           'products.id',
         ),
       );
       return {
-        exhibitorIds: stands.map(({id}) => id),
-        products: products.map(fromRow).map(tileOf),
+        exhibitorIds: stands.filter(isShownIn(eventId)).map(({id}) => id),
+        products: await shownTiles(favourites, eventId),
       };
     },
   };

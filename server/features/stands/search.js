@@ -1,11 +1,11 @@
 // Search compares folded text in memory. Matching inside words, which Japanese needs, can use
 // no index that both databases have, and a table scan would stall SQLite at each key press.
-import {hasAll} from '@exhibition/rules/standSearch';
 import {searchTerms} from '@exhibition/rules/text';
 import {HOUR} from '@exhibition/rules/time';
 import {inBatches} from '../../core/database.js';
 import {listKey} from './hallList.js';
-import {fromRow, publishedProducts, tileOf} from './rows.js';
+import {productsWithStand, shownTiles} from './rows.js';
+import {finderOf, sieved} from './sieve.js';
 
 const BEST_PRODUCTS = 30;
 
@@ -22,7 +22,14 @@ export function createSearch({db, caches, bus}, lists) {
       .where('exhibitorId', '=', exhibitorId)
       .orderBy('position')
       .execute();
-    return {exhibitorId, text: stand?.searchText ?? '', products};
+    return {
+      exhibitorId,
+      about: sieved(stand?.searchText ?? ''),
+      products: products.map(({id, name, description}) => {
+        const {text, sieve} = sieved(`${name} ${description}`);
+        return {id, text, sieve, nameLength: name.length};
+      }),
+    };
   }
 
   const texts = caches.create('standTexts', loadText, {ttl: HOUR});
@@ -34,43 +41,33 @@ export function createSearch({db, caches, bus}, lists) {
     if (ids.length === 0) {
       return [];
     }
-    const rows = await publishedProducts(db, eventId)
-      .where('products.id', 'in', ids)
-      .execute();
-    return rows
-      .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-      .map(fromRow)
-      .map(tileOf);
+    const tiles = await shownTiles(
+      productsWithStand(db).where('products.id', 'in', ids),
+      eventId,
+    );
+    return tiles.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   }
 
   return async function search(eventId, query) {
-    const terms = searchTerms(query);
+    const terms = [...new Set(searchTerms(query))];
     const exhibitorIds = [];
     const byName = [];
     const byDescription = [];
-    const mentions = (product, term) =>
-      product.name.includes(term) || product.description.includes(term);
+    const finders = terms.map(finderOf);
+    const isNamed = ({text, nameLength}) =>
+      terms.every(term => text.slice(0, nameLength).includes(term));
 
-    function examine({exhibitorId, text, products}) {
-      if (
-        !terms.every(
-          term =>
-            text.includes(term) ||
-            products.some(product => mentions(product, term)),
-        )
-      ) {
+    function examine({exhibitorId, about, products}) {
+      if (!finders.every(holds => holds(about) || products.some(holds))) {
         return;
       }
       exhibitorIds.push(exhibitorId);
-      for (const product of byName.length < BEST_PRODUCTS ? products : []) {
-        if (hasAll(product.name, terms)) {
-          byName.push(product.id);
-        } else if (
-          byDescription.length < BEST_PRODUCTS &&
-          terms.every(term => mentions(product, term))
-        ) {
-          byDescription.push(product.id);
-        }
+      if (byName.length < BEST_PRODUCTS) {
+        products
+          .filter(product => finders.every(holds => holds(product)))
+          .forEach(product =>
+            (isNamed(product) ? byName : byDescription).push(product.id),
+          );
       }
     }
 

@@ -21,7 +21,8 @@ export function createStands(services) {
     ...createPlacement(services),
     ...reading,
     ...feed,
-    hallList: (eventId, language) => lists.get(listKey(eventId, language)),
+    packedHall: async (eventId, language) =>
+      (await lists.get(listKey(eventId, language))).packed(),
     search: createSearch(services, lists),
     drafts: createDrafts(services, changeStand),
     products: createContent(services, changeStand, PRODUCTS),

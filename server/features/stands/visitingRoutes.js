@@ -2,25 +2,10 @@ import {language, shape} from '@exhibition/rules/schema';
 import {searchInput} from '@exhibition/rules/standSearch';
 import {page} from '../../core/replies.js';
 import {route} from '../../core/routes.js';
+import {sendPacked} from './packed.js';
 import * as shapes from './shapes.js';
 
 export const hallInput = shape({language: language()});
-
-function sendHallList({headers}, reply, {list, plain, gzipped}) {
-  reply.headers({
-    etag: `W/"${list.revision}"`,
-    // A device may keep it, but must ask before each use, which checks its invitation too.
-    'cache-control': 'private, no-cache',
-    vary: 'accept-encoding',
-  });
-  if (headers['if-none-match']?.includes(`"${list.revision}"`)) {
-    return reply.code(304).send();
-  }
-  reply.type('application/json; charset=utf-8');
-  return /\bgzip\b/.test(headers['accept-encoding'])
-    ? reply.header('content-encoding', 'gzip').send(gzipped)
-    : reply.send(plain);
-}
 
 const savingRoutes = (path, param, noun, list) => [
   route(
@@ -46,10 +31,10 @@ export const visitingRoutes = ({stands}) => [
       fastify: {compress: false},
     },
     async (request, reply) =>
-      sendHallList(
+      sendPacked(
         request,
         reply,
-        await stands.hallList(request.caller.eventId, request.query.language),
+        await stands.packedHall(request.caller.eventId, request.query.language),
       ),
   ),
   route(
@@ -64,8 +49,21 @@ export const visitingRoutes = ({stands}) => [
   ),
   route(
     'GET /events/:eventId/exhibitors/:exhibitorId',
-    {access: 'invitee', summary: 'Read a whole stand', reply: shapes.stand},
-    ({caller, params}) => stands.stand(caller, params.exhibitorId),
+    {
+      access: 'invitee',
+      summary: 'Read a whole stand',
+      reply: shapes.stand,
+      fastify: {compress: false},
+    },
+    async (request, reply) => {
+      const {caller, params} = request;
+      const serialise = stand => reply.serialize(stand);
+      return sendPacked(
+        request,
+        reply,
+        await stands.packedStand(caller, params.exhibitorId, serialise),
+      );
+    },
   ),
   route(
     'GET /events/:eventId/exhibitors/:exhibitorId/products',
