@@ -139,6 +139,11 @@ journey(
     });
     const field = name => page.getByLabel(name, {exact: true});
 
+    const opening = field('Opens to visitors (optional)');
+    await opening.pressSequentially('10');
+    await press(page, 'Save changes');
+    await see(page, 'Enter both the date and the time');
+    await opening.fill('2027-10-29T09:00');
     await field('Start').fill('2027-03-28T02:30');
     await see(page, 'This time does not exist');
     await field('Start').fill('2027-10-30T09:00');
@@ -220,6 +225,10 @@ journey(
     await page.getByLabel('Name', {exact: true}).fill('René Dubois');
     await choose(page, 'Language', 'Deutsch');
     await inspect(page, 'invite');
+    await page.goBack();
+    await see(page, 'Discard what you typed?');
+    await answer(page, 'Cancel');
+    await page.waitForURL('**/invitations');
     await answer(page, 'Invite');
     await see(page, 'Issue their credentials');
     await page.getByLabel(/^Search by name/).fill('rene');

@@ -19,7 +19,10 @@ export const goTo = (page, name) =>
 
 /** Picks `option` in the select that is labelled `label`, searching for it if it is a long list. */
 export async function choose(page, label, option, search) {
-  await page.getByRole('button', {name: new RegExp(`^${label}: `)}).click();
+  await page
+    .locator('[aria-haspopup]')
+    .and(page.getByLabel(new RegExp(`^${label}: `)))
+    .click();
   const sheet = page.getByRole('dialog', {name: label});
   if (search) {
     await sheet.getByLabel('Search', {exact: true}).fill(search);

@@ -48,6 +48,7 @@ function Group({title, style, children}) {
         <Text
           variant="pill"
           color="onPrimaryMuted"
+          userText
           numberOfLines={2}
           style={styles.title}>
           {title}

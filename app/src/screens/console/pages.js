@@ -1,4 +1,5 @@
 import accounts from './accounts/pages';
+import chat from './chat/pages';
 import events from './events/pages';
 import invitations from './invitations/pages';
 
@@ -11,7 +12,7 @@ import invitations from './invitations/pages';
  * - A page `inEvent` lives under `/console/events/<id>/` and gets the prop `event`, once it
  *   is known that the reader organises it.
  */
-export const PAGES = [...events, ...invitations, ...accounts];
+export const PAGES = [...events, ...invitations, ...chat, ...accounts];
 
 export const isOpenTo = user => page => !page.adminOnly || user.isAdmin;
 

@@ -9,6 +9,7 @@ import {
 const SEARCHED_ROWS = 200;
 const MOST_COLUMNS = 200;
 const SHOWN_VALUES = 3;
+const SHOWN_LENGTH = 120;
 
 const hasAddress = row => row.cells.some(holdsAddress);
 
@@ -109,6 +110,18 @@ const stacked = rows =>
     ? rows[0].cells.filter(Boolean).map(cell => ({...rows[0], cells: [cell]}))
     : rows;
 
+/** A few of a column's values. One has letters beyond ASCII if any has, to prove the encoding. */
+function samplesOf({index, values}, body) {
+  const isBeyondAscii = row => /[^\p{ASCII}]/u.test(row.cells[index] ?? '');
+  const proof = body.find(isBeyondAscii)?.cells[index];
+  const first = values.slice(0, SHOWN_VALUES);
+  const shown =
+    proof && !first.includes(proof)
+      ? [...first.slice(0, SHOWN_VALUES - 1), proof]
+      : first;
+  return shown.map(value => value.slice(0, SHOWN_LENGTH));
+}
+
 /** `chosen` is the organiser's own matching: a field or null for each column. */
 export function findTable(rows, chosen) {
   const {header, body} = splitHeader(stacked(rows));
@@ -129,10 +142,10 @@ export function findTable(rows, chosen) {
   return {
     header,
     body,
-    columns: columns.map(({index, values}) => ({
-      heading: header?.cells[index] ?? '',
-      samples: values.slice(0, SHOWN_VALUES),
-      field: fields[index] ?? null,
+    columns: columns.map(column => ({
+      heading: header?.cells[column.index].slice(0, SHOWN_LENGTH) ?? '',
+      samples: samplesOf(column, body),
+      field: fields[column.index] ?? null,
     })),
   };
 }

@@ -96,7 +96,7 @@ function Progress({event, summary: {sent, accepted, withoutCredentials}}) {
 
   return (
     <>
-      <Row share={150}>
+      <Row share={100}>
         <Figure label={t('events.overview.invited')} value={invited} />
         <Figure
           label={t('events.overview.waiting')}

@@ -9,7 +9,7 @@ import {textStyle} from '../../../components/ui/textStyle';
 import useFormField from '../../../components/ui/useFormField';
 import useTime from '../../../hooks/useTime';
 import {colors, radii, space} from '../../../theme';
-import {readTime, withOccurrence} from './eventValues';
+import {INCOMPLETE, readTime, withOccurrence} from './eventValues';
 
 const OCCURRENCES = ['first', 'second'];
 
@@ -24,8 +24,20 @@ export default function TimeField({name, label, hint, zone}) {
   const isRepeated = instants.length === 2;
   const isSkipped = Boolean(wall) && instants.length === 0;
 
-  const typedError = isRepeated && !instant ? undefined : field.error;
-  const error = isSkipped ? t('events.form.skippedTime') : typedError;
+  const read = ({target}) =>
+    field.onChange(target.validity.badInput ? INCOMPLETE : target.value);
+
+  function errorText() {
+    if (isSkipped) {
+      return t('events.form.skippedTime');
+    }
+    if (field.error && !wall) {
+      return t('events.form.incompleteTime');
+    }
+    return isRepeated && !instant ? undefined : field.error;
+  }
+
+  const error = errorText();
   const note =
     instant && own.differsFrom(zone, instant)
       ? t('events.form.ownTime', {time: own.formatWithZone(instant)})
@@ -44,7 +56,8 @@ export default function TimeField({name, label, hint, zone}) {
             aria-invalid={Boolean(error)}
             aria-describedby={noteId}
             value={wall}
-            onChange={change => field.onChange(change.target.value)}
+            onChange={read}
+            onBlur={event => event.target.value || read(event)}
             style={INPUT}
           />
         </View>

@@ -7,6 +7,9 @@ const TIMES = ['startsAt', 'endsAt', 'opensAt'];
 /** A reading is `2027-10-31T02:30`. One that happens twice is followed by ` 0` or ` 1`. */
 export const withOccurrence = (wall, index) => `${wall} ${index}`;
 
+/** The reading of a half-typed time. Unlike an empty one, it is refused in an optional field. */
+export const INCOMPLETE = ' ';
+
 /** Gives the `instants` that a reading could mean, and the `instant` that it does mean, if any. */
 export function readTime(reading, zone) {
   const [wall, occurrence] = reading.split(' ');

@@ -114,7 +114,9 @@ export default function InvitationActions({
 
   return (
     <Sheet visible onClose={onClose} title={name}>
-      <Text color="muted">{email}</Text>
+      <Text color="muted" userText>
+        {email}
+      </Text>
       {notice && <Banner {...notice} />}
       {actions.map(([action, icon, work]) => (
         <Button

@@ -128,11 +128,6 @@ export default function Invitations({event: {id: eventId}}) {
         }}>
         {({items, next, total}) => (
           <>
-            <Table
-              label={t('events.invitations.title')}
-              columns={invitationColumns(t, managed => setOpen({managed}))}
-              rows={items}
-            />
             <Pager
               skipped={skipped}
               shown={items.length}
@@ -147,6 +142,11 @@ export default function Invitations({event: {id: eventId}}) {
                     {cursor: next, skipped: skipped + items.length},
                   ]))
               }
+            />
+            <Table
+              label={t('events.invitations.title')}
+              columns={invitationColumns(t, managed => setOpen({managed}))}
+              rows={items}
             />
           </>
         )}

@@ -1,3 +1,4 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {confirm} from '../../../components/ui/confirm';
@@ -7,10 +8,11 @@ import InviteeForm from './InviteeForm';
 
 export default function InviteeSheet({eventId, invitation, onClose}) {
   const {t} = useTranslation('console');
+  const navigation = useNavigation();
   const [isDirty, setDirty] = useState(false);
   useCloseWarning(isDirty);
 
-  async function close() {
+  async function unlessTyping(leave) {
     const mayClose =
       !isDirty ||
       (await confirm({
@@ -20,14 +22,18 @@ export default function InviteeSheet({eventId, invitation, onClose}) {
         danger: true,
       }));
     if (mayClose) {
-      onClose();
+      leave();
     }
   }
+
+  usePreventRemove(isDirty, ({data}) =>
+    unlessTyping(() => navigation.dispatch(data.action)),
+  );
 
   return (
     <Sheet
       visible
-      onClose={close}
+      onClose={() => unlessTyping(onClose)}
       title={t(
         invitation
           ? 'events.invitations.correct'

@@ -1,3 +1,4 @@
+import {StyleSheet, View} from 'react-native';
 import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
 import IconButton from '../../../components/ui/IconButton';
 import StatusPill from '../../../components/ui/StatusPill';
@@ -8,8 +9,8 @@ const STATUS_TONES = {sent: 'warning', accepted: 'success', revoked: 'danger'};
 const credentialsState = ({mailState, credentialsAt}) =>
   mailState ?? (credentialsAt ? 'issued' : 'none');
 
-const note = (text, color = 'muted') => (
-  <Text variant="caption" color={color}>
+const note = text => (
+  <Text variant="caption" color="muted" userText>
     {text}
   </Text>
 );
@@ -20,12 +21,12 @@ export const invitationColumns = (t, onManage) => [
     title: t('events.invitee.name'),
     flex: 3,
     render: ({name, email}) => (
-      <>
+      <View style={styles.person}>
         <Text weight={600} userText>
           {name}
         </Text>
         {note(email)}
-      </>
+      </View>
     ),
   },
   {
@@ -75,3 +76,6 @@ export const invitationColumns = (t, onManage) => [
     ),
   },
 ];
+
+// Lets a long address wrap.
+const styles = StyleSheet.create({person: {maxWidth: '100%'}});

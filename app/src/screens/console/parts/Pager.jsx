@@ -4,7 +4,10 @@ import Button from '../../../components/ui/Button';
 import Text from '../../../components/ui/Text';
 import Row from './Row';
 
-/** Shows `shown` rows of `total`, after the first `skipped`. A missing handler is an end. */
+/**
+ * Goes above its table, so that a new page starts in view. It shows `shown` rows of `total`,
+ * after the first `skipped`. A missing handler is an end of the list.
+ */
 export default function Pager({skipped, shown, total, onPrevious, onNext}) {
   const {t} = useTranslation('console');
   return (

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import ArrowDownTrayIcon from 'react-native-heroicons/outline/ArrowDownTrayIcon';
 import TableCellsIcon from 'react-native-heroicons/outline/TableCellsIcon';
 import {INVITEE_FILE, MB} from '@exhibition/rules/limits';
@@ -11,6 +12,7 @@ import EmptyState from '../../../../components/ui/EmptyState';
 import ProgressBar from '../../../../components/ui/ProgressBar';
 import Text from '../../../../components/ui/Text';
 import useErrorText from '../../../../hooks/useErrorText';
+import {space} from '../../../../theme';
 import {chooseFile, saveFile} from '../../parts/files';
 import Page from '../../parts/Page';
 import Row from '../../parts/Row';
@@ -52,12 +54,18 @@ export default function Import({event}) {
   const run = useImport(event.id);
   const {stage, file, layout, items, error, progress} = run;
   const [view, setView] = useState('all');
+  const rowsRef = useRef();
   const byOutcome = useMemo(() => groupByOutcome(items), [items]);
   const count = outcome => byOutcome[outcome]?.length ?? 0;
   const counts = {added: count('new'), updated: count('updated')};
   const changes = counts.added + counts.updated;
   const isBusy = stage === 'reading' || stage === 'saving';
   useCloseWarning(stage === 'saving');
+
+  function showInvalid() {
+    setView('invalid');
+    rowsRef.current.scrollIntoView();
+  }
 
   async function pick() {
     const picked = await chooseFile('.csv,.tsv,.txt,.xlsx,.xls');
@@ -135,7 +143,7 @@ export default function Import({event}) {
               message={t('events.import.leftOut', {total: count('invalid')})}
               action={{
                 label: t('events.import.showInvalid'),
-                onPress: () => setView('invalid'),
+                onPress: showInvalid,
               }}
             />
           )}
@@ -165,13 +173,17 @@ export default function Import({event}) {
         />
       )}
       {items?.length > 0 && (
-        <ImportedRows
-          items={items}
-          byOutcome={byOutcome}
-          view={view}
-          onView={setView}
-        />
+        <View ref={rowsRef} style={styles.rows}>
+          <ImportedRows
+            items={items}
+            byOutcome={byOutcome}
+            view={view}
+            onView={setView}
+          />
+        </View>
       )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({rows: {gap: space.md}});

@@ -113,7 +113,6 @@ export default function ImportedRows({items, byOutcome, view, onView}) {
         value={byOutcome[view] ? view : 'all'}
         onChange={onView}
       />
-      <Table label={t('events.import.rows')} columns={columns} rows={page} />
       <Pager
         skipped={skipped}
         shown={page.length}
@@ -121,6 +120,7 @@ export default function ImportedRows({items, byOutcome, view, onView}) {
         onPrevious={skipped > 0 ? turn(-PAGE) : undefined}
         onNext={skipped + PAGE < rows.length ? turn(PAGE) : undefined}
       />
+      <Table label={t('events.import.rows')} columns={columns} rows={page} />
     </>
   );
 }
