@@ -16,11 +16,11 @@ function postgresDialect(connectionString, log) {
   return new PostgresDialect({pool});
 }
 
-export const openDatabase = ({databaseUrl, dataDir}, log) =>
+export const openDatabase = ({databaseUrl, dataDir}, log, writeGate) =>
   new Kysely({
     dialect: databaseUrl
       ? postgresDialect(databaseUrl, log)
-      : sqliteDialect(path.join(dataDir, 'exhibition.sqlite')),
+      : sqliteDialect(path.join(dataDir, 'exhibition.sqlite'), writeGate),
   });
 
 async function getMigrations() {

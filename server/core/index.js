@@ -9,6 +9,7 @@ import {createMail} from './mail/index.js';
 import {createRealtime} from './realtime.js';
 import {createSecrets} from './secrets.js';
 import {createSessions} from './sessions.js';
+import {createWriteGate} from './sqlite.js';
 
 // In order: each may use those above it.
 const PARTS = {
@@ -26,7 +27,14 @@ const PARTS = {
 /** Opens and migrates the database, and gives the services that every feature stands on. */
 export async function createCore({config, clock, log}) {
   await fs.mkdir(config.dataDir, {recursive: true, mode: 0o700});
-  const services = {config, clock, log, db: openDatabase(config, log)};
+  const writeGate = createWriteGate();
+  const services = {
+    config,
+    clock,
+    log,
+    writeGate,
+    db: openDatabase(config, log, writeGate),
+  };
   await migrate(services.db);
   for (const [name, create] of Object.entries(PARTS)) {
     services[name] = create(services);

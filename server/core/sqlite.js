@@ -1,15 +1,62 @@
 import Database from 'better-sqlite3';
 import {
   CompiledQuery,
+  SelectQueryNode,
   SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
 } from 'kysely';
 import {LRUCache} from 'lru-cache';
 
-// With a plain `begin`, a transaction that reads and then writes fails at once if another
-// process wrote in between. Taking the write lock first makes it wait instead.
-class WriteFirstDriver extends SqliteDriver {
+/**
+ * SQLite has one writer at a time, and waiting for its lock stops the event loop. A thread
+ * that writes to the same file says so here, so that writes wait for it without blocking.
+ */
+export function createWriteGate() {
+  const gate = {
+    /** Closes the gate until the function that it gives is called. */
+    hold() {
+      let open;
+      gate.opened = new Promise(resolve => (open = resolve));
+      return () => {
+        gate.opened = undefined;
+        open();
+      };
+    },
+  };
+  return gate;
+}
+
+class Driver extends SqliteDriver {
+  #gate;
+  #gated;
+  #holdsLock;
+
+  constructor(database, gate) {
+    super({database});
+    this.#holdsLock = () => database.inTransaction;
+    this.#gate = gate;
+  }
+
+  async acquireConnection() {
+    const connection = await super.acquireConnection();
+    this.#gated ??= {
+      executeQuery: async compiled => {
+        if (
+          this.#gate?.opened &&
+          !this.#holdsLock() &&
+          !SelectQueryNode.is(compiled.query)
+        ) {
+          await this.#gate.opened;
+        }
+        return connection.executeQuery(compiled);
+      },
+    };
+    return this.#gated;
+  }
+
+  // With a plain `begin`, a transaction that reads and then writes fails at once if another
+  // process wrote in between. Taking the write lock first makes it wait instead.
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
@@ -27,6 +74,8 @@ function connect(file) {
   database.pragma('journal_mode = WAL');
   // In WAL mode only FULL syncs every commit, which an acknowledgement promises.
   database.pragma('synchronous = FULL');
+  // Pages that change again and again are then copied to the main file less often.
+  database.pragma('wal_autocheckpoint = 8000');
   database.pragma('foreign_keys = ON');
   const statements = new LRUCache({
     max: 500,
@@ -43,10 +92,10 @@ function connect(file) {
   };
 }
 
-export function sqliteDialect(file) {
-  const settings = {database: async () => connect(file)};
+export function sqliteDialect(file, gate) {
+  const settings = {database: connect(file)};
   return Object.assign(new SqliteDialect(settings), {
-    createDriver: () => new WriteFirstDriver(settings),
+    createDriver: () => new Driver(settings.database, gate),
     createAdapter: () => new TransactionalAdapter(),
   });
 }

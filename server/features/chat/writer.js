@@ -1,4 +1,8 @@
 import {once} from 'node:events';
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 import {Worker} from 'node:worker_threads';
 
 const MAX_BATCH = 500;
@@ -7,24 +11,31 @@ const MAX_BATCH = 500;
  * Stores messages in the order given. While one batch is being committed the next one
  * gathers, so a quiet show pays no delay and a busy one pays few disk syncs.
  */
-export function createWriter({config: {databaseUrl, dataDir}, log}) {
+export function createWriter({config: {databaseUrl, dataDir}, log, writeGate}) {
   const waiting = [];
   let inFlight;
   let thread;
+  let openGate;
 
   function sendNext() {
     inFlight = waiting.length > 0 ? waiting.splice(0, MAX_BATCH) : undefined;
     if (inFlight) {
+      openGate = writeGate.hold();
       start().postMessage(inFlight.map(({draft}) => draft));
     }
   }
 
-  function settle({outcomes, failure}) {
+  async function settle({outcomes, failure}) {
     const batch = inFlight ?? [];
-    sendNext();
     if (failure) {
       log.error({err: new Error(failure)}, 'messages not stored');
     }
+    // Writes that were waiting take their turn, and the thread is then busy again while
+    // this one answers the senders.
+    inFlight = [];
+    openGate?.();
+    await nextTurn();
+    sendNext();
     // A sender who hears `server_error` sends again, and the client id makes that safe.
     batch.forEach(({resolve}, index) =>
       resolve(outcomes?.[index] ?? {error: 'server_error'}),
@@ -58,7 +69,7 @@ export function createWriter({config: {databaseUrl, dataDir}, log}) {
 
     async close() {
       while (inFlight) {
-        await new Promise(resolve => setTimeout(resolve, 10));
+        await sleep(10);
       }
       if (thread) {
         thread.postMessage(null);
