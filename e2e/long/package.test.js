@@ -80,7 +80,7 @@ async function installAndServe(t, source) {
     [path.join(home, 'node_modules', name, bin.exhibition), 'serve'],
     {
       cwd: home,
-      env: {...env, PORT: String(await freePort())},
+      env: {...env, PORT: String(await freePort()), LOG_LEVEL: 'error'},
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
