@@ -7,6 +7,7 @@ const UNCOMPILED = [
   '@react-navigation',
   '@reduxjs',
   '@formatjs',
+  '@notifee',
   'expo[^/]*',
   'immer',
   'react-redux',

@@ -28,7 +28,12 @@ jest.mock('react-native-localize', () => ({
 
 jest.mock('react-native-linear-gradient', () => 'LinearGradient');
 
-jest.mock('expo-image', () => ({Image: 'Image'}));
+jest.mock('expo-image', () => {
+  const {createElement} = require('react');
+  const Image = props => createElement('Image', props);
+  Image.prefetch = jest.fn(async () => true);
+  return {Image};
+});
 
 jest.mock('expo', () => ({reloadAppAsync: jest.fn()}));
 

@@ -39,6 +39,7 @@ async function asFailure(error) {
   if (!axios.isAxiosError(error)) {
     return error;
   }
+  requireOwner(error.config);
   if (!isUnanswered(error)) {
     const {status} = error.response;
     const body = await bodyOf(error.response);

@@ -28,8 +28,11 @@ async function profileChanges() {
   if (status !== 'signedIn') {
     return {};
   }
-  const {unsent} = (await preference.read()) ?? {};
-  const language = unsent || !user.locale ? i18n.language : user.locale;
+  // The choice is read from storage, because it may have been made in another tab.
+  const chosen = await preference.read();
+  const language = chosen?.unsent
+    ? chosen.language
+    : (user.locale ?? i18n.language);
   await preference.write({language, unsent: language !== user.locale});
   await show(language);
   return {
@@ -39,10 +42,13 @@ async function profileChanges() {
 }
 
 async function agreeWithAccount() {
-  const changes = await inTurn(profileChanges);
-  if (Object.keys(changes).length > 0) {
-    // A failure leaves the choice marked as unsent, for the next connection.
-    await session.updateProfile(changes).catch(() => {});
+  try {
+    const changes = await inTurn(profileChanges);
+    if (Object.keys(changes).length > 0) {
+      await session.updateProfile(changes);
+    }
+  } catch {
+    // Fetching a language and saving one both need the server, so the next connection retries.
   }
 }
 
