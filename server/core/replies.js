@@ -3,6 +3,7 @@ import {convertSchema} from '@sodaru/yup-to-json-schema';
 import Papa from 'papaparse';
 import {array, boolean, number, object, string} from 'yup';
 import {Refusal} from '@exhibition/rules/errors';
+import {inBatches} from './database.js';
 
 export const text = string();
 export const maybeText = string().nullable();
@@ -35,11 +36,22 @@ export function requireVersion(row, version) {
   }
 }
 
-/** Sends rows as a download that Excel reads as UTF-8 and in which no cell runs as a formula. */
-export function sendCsv(reply, fileName, rows) {
-  const csv = Papa.unparse(rows, {escapeFormulae: /^[=+\-@\t\r]/});
-  return reply
-    .type('text/csv; charset=utf-8')
+/** `fileName` is ours, never a user's text. */
+export const sendDownload = (reply, fileName, type, body) =>
+  reply
+    .type(type)
     .header('content-disposition', `attachment; filename="${fileName}"`)
-    .send(`${Papa.BYTE_ORDER_MARK}${csv}\r\n`);
+    .send(body);
+
+/** Sends rows as a download that Excel reads as UTF-8 and in which no cell runs as a formula. */
+export async function sendCsv(reply, fileName, rows) {
+  const slices = await inBatches(rows, slice => [
+    `${Papa.unparse(slice, {escapeFormulae: /^[=+\-@\t\r]/})}\r\n`,
+  ]);
+  return sendDownload(
+    reply,
+    fileName,
+    'text/csv; charset=utf-8',
+    Papa.BYTE_ORDER_MARK + slices.join(''),
+  );
 }
