@@ -73,10 +73,10 @@ export function fileRoutes({access, files}) {
     if (isPdf && !isThumb && method === 'GET') {
       await file.noteDownload();
     }
+    // With `end`, the reply finishes with its last byte instead of after one more read.
+    const stream = handle => handle.createReadStream({end: file.sizeBytes - 1});
     const content = await (
-      isThumb
-        ? fs.readFile(file.path)
-        : fs.open(file.path).then(handle => handle.createReadStream())
+      isThumb ? fs.readFile(file.path) : fs.open(file.path).then(stream)
     ).catch(asMissing);
     if (!isThumb) {
       reply.header('content-length', file.sizeBytes);
