@@ -1,0 +1,2 @@
+/* global jest */
+export default {setString: jest.fn()};

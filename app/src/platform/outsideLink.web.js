@@ -1,0 +1,4 @@
+export const outsideLinkProps = url => ({
+  href: url,
+  hrefAttrs: {target: '_blank', rel: 'noopener noreferrer'},
+});
