@@ -107,7 +107,9 @@ export default [
       'import-x/extensions': ['.js', '.jsx'],
       'import-x/ignore': ['node_modules'],
       'import-x/resolver-next': [
-        createNodeResolver({extensions: ['.js', '.jsx', '.json']}),
+        createNodeResolver({
+          extensions: ['.js', '.jsx', '.json', '.android.js', '.android.jsx'],
+        }),
       ],
     },
     rules: {

@@ -6,7 +6,7 @@ import {test} from 'node:test';
 import {LANGUAGES} from '@exhibition/rules/languages';
 import {readJson} from '../lib/files.js';
 import {APP, tool} from '../lib/run.js';
-import {PLATFORMS, inApp, runTool, scratch} from './tools.js';
+import {PLATFORMS, inApp, runTool, scratch, unlinkedOn} from './tools.js';
 
 const HERMES = {
   linux: 'linux64-bin/hermesc',
@@ -58,6 +58,13 @@ for (const platform of PLATFORMS) {
     await t.test('holds no stand-in, console or web-only code', () => {
       const strays = files.filter(file =>
         NEVER_ON_A_PHONE.some(pattern => pattern.test(file)),
+      );
+      assert.deepEqual(strays, []);
+    });
+
+    await t.test('holds no library whose native half is not linked', () => {
+      const strays = unlinkedOn(platform).filter(name =>
+        files.some(file => file.includes(`/node_modules/${name}/`)),
       );
       assert.deepEqual(strays, []);
     });

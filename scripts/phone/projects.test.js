@@ -7,7 +7,7 @@ import {LANGUAGES} from '@exhibition/rules/languages';
 import configPlugins from 'expo/config-plugins.js';
 import {readJson} from '../lib/files.js';
 import {APP, tool} from '../lib/run.js';
-import {PLATFORMS, runTool, scratch} from './tools.js';
+import {PLATFORMS, runTool, scratch, unlinkedOn} from './tools.js';
 
 const {AndroidConfig, IOSConfig} = configPlugins;
 const ANDROID_MAIN = 'android/app/src/main';
@@ -34,7 +34,7 @@ const nativeLibraries = Object.keys(dependencies).filter(
 );
 
 for (const platform of PLATFORMS) {
-  test(`every native library is linked on ${platform}`, async () => {
+  test(`autolinking finds the native libraries meant for ${platform}`, async () => {
     const config = await autolinking('react-native-config', platform);
     const {modules} = await autolinking('resolve', platform);
     assert.equal(config.project[platform].sourceDir, path.join(APP, platform));
@@ -44,7 +44,7 @@ for (const platform of PLATFORMS) {
     ];
     assert.deepEqual(
       nativeLibraries.filter(name => !linked.includes(name)),
-      [],
+      unlinkedOn(platform),
     );
   });
 

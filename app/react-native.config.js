@@ -1,0 +1,6 @@
+module.exports = {
+  dependencies: {
+    // iOS scans with the camera's own reader; ML Kit is reported to break simulator builds.
+    'react-native-vision-camera-barcode-scanner': {platforms: {ios: null}},
+  },
+};
