@@ -1,7 +1,6 @@
 import fs from 'node:fs/promises';
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
-import fastifyHelmet from '@fastify/helmet';
 import fastifyMultipart from '@fastify/multipart';
 import fastifySwagger from '@fastify/swagger';
 import Fastify, {LogController} from 'fastify';
@@ -12,6 +11,7 @@ import {logReply, loggerOptions} from './core/logging.js';
 import {coreModules} from './core/modules.js';
 import {record, text, yesNo} from './core/replies.js';
 import {route, sendError, serveRoutes} from './core/routes.js';
+import {securityHeaders} from './core/securityHeaders.js';
 import {serveWeb} from './core/web.js';
 
 export const {version} = JSON.parse(
@@ -55,20 +55,6 @@ const serverRoutes = (app, {db, clock, mail}) => [
   ),
 ];
 
-const securityHeaders = ({isHttps, publicUrl}) => ({
-  hsts: isHttps && {includeSubDomains: false},
-  contentSecurityPolicy: {
-    directives: {
-      // Previews of picked files are blob: addresses.
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      connectSrc: ["'self'", 'blob:', publicUrl.replace(/^http/, 'ws')],
-      fontSrc: ["'self'"],
-      styleSrc: ["'self'", "'unsafe-inline'"],
-      upgradeInsecureRequests: isHttps ? [] : null,
-    },
-  },
-});
-
 const openApi = {
   openapi: {
     openapi: '3.1.0',
@@ -110,7 +96,11 @@ export async function buildApp(
 
   app.setErrorHandler(sendError);
   app.addHook('onResponse', logReply);
-  await app.register(fastifyHelmet, securityHeaders(config));
+  const headers = securityHeaders(config);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
   await app.register(fastifyCookie);
   await app.register(fastifyCompress, {
     globalDecompression: false,
@@ -131,6 +121,12 @@ export async function buildApp(
   app.addHook('preClose', async () => {
     services.mail.drain();
     services.realtime.close();
+    // A connection whose request is still running would otherwise be kept alive afterwards.
+    const sweeper = setInterval(
+      () => app.server.closeIdleConnections(),
+      100,
+    ).unref();
+    app.server.once('close', () => clearInterval(sweeper));
   });
   app.addHook('onClose', async () => {
     await Promise.all(modules.map(({name}) => services[name].close?.()));

@@ -43,6 +43,14 @@ test('any screen address gives its page, and only hashed assets are cached for g
   }
 });
 
+test('pages and refusals carry the security headers', async () => {
+  for (const url of ['/', '/api/me']) {
+    const {headers} = await fetch(server.origin + url);
+    assert.match(headers.get('content-security-policy'), /script-src 'self';/);
+    assert.equal(headers.get('referrer-policy'), 'no-referrer');
+  }
+});
+
 test('the OpenAPI document describes every route from its schemas', async () => {
   const {paths} = await server.anonymous.must('GET', '/openapi.json');
   for (const {method, url, summary} of server.app.declared.routes) {

@@ -131,16 +131,18 @@ export function createAccess({db, clock, caches, bus}) {
         await accept(invitation, key);
       }
     }
-    const {id: invitationId, name, company, role, exhibitorId} = invitation;
+    // Spelt out, since this runs for every message and spreading costs several times more.
     return {
-      ...identity,
+      userId: identity.userId,
+      sessionId: identity.sessionId,
+      isAdmin: identity.isAdmin,
       eventId,
       event,
-      invitationId,
-      name,
-      company,
-      role,
-      exhibitorId,
+      invitationId: invitation.id,
+      name: invitation.name,
+      company: invitation.company,
+      role: invitation.role,
+      exhibitorId: invitation.exhibitorId,
     };
   }
 
@@ -152,7 +154,6 @@ export function createAccess({db, clock, caches, bus}) {
 
   return {
     enter,
-    requireLive,
     event: events.get,
 
     /** Gives the caller if a declaration allows them at `target` (its ids), else throws. */

@@ -2,6 +2,7 @@ import {Server} from 'socket.io';
 import {admits, isLive} from '@exhibition/rules/events';
 import {SECOND} from '@exhibition/rules/time';
 import {policyOf} from './access.js';
+import {coalesceWrites} from './coalesce.js';
 import {asRefusal, validated} from './routes.js';
 
 const MAX_FRAME_BYTES = 64 * 1024;
@@ -178,6 +179,7 @@ export function createRealtime({sessions, access, bus, jobs, clock, log}) {
         declared.set(declaration.name, declaration);
       }
       io.attach(httpServer);
+      coalesceWrites(io.engine);
     },
 
     // Closing the transports, unlike disconnecting, makes clients come back by themselves.

@@ -76,6 +76,8 @@ function connect(file) {
   database.pragma('synchronous = FULL');
   // Pages that change again and again are then copied to the main file less often.
   database.pragma('wal_autocheckpoint = 8000');
+  // Else every statement that changes several rows journals its pages to a temporary file.
+  database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
   const statements = new LRUCache({
     max: 500,

@@ -1,3 +1,5 @@
+import {sql} from 'kysely';
+
 /** A stored message as its readers get it, by socket and by HTTP alike. */
 export const shownMessage = row => ({
   id: row.id,
@@ -20,20 +22,12 @@ export const messagesOf = (db, conversationId) =>
 
 /** The messages at these `[conversationId, seq]` places, by conversation id and seq. */
 export async function messagesAt(db, places) {
-  const rows =
-    places.length === 0
-      ? []
-      : await db
-          .selectFrom('messages')
-          .selectAll()
-          .where(eb =>
-            eb.or(
-              places.map(([conversationId, seq]) =>
-                eb.and({conversationId, seq}),
-              ),
-            ),
-          )
-          .execute();
+  const values = places.map(([id, seq]) => sql`(${id}, ${seq})`);
+  const query = sql`
+    with place (id, seq) as (values ${sql.join(values)})
+    select messages.* from place join messages
+      on messages."conversationId" = place.id and messages.seq = cast(place.seq as integer)`;
+  const {rows} = places.length > 0 ? await query.execute(db) : {rows: []};
   const byPlace = new Map(
     rows.map(row => [`${row.conversationId} ${row.seq}`, shownMessage(row)]),
   );
