@@ -1,5 +1,8 @@
 import BuildingStorefrontIcon from 'react-native-heroicons/outline/BuildingStorefrontIcon';
+import HeartIcon from 'react-native-heroicons/outline/HeartIcon';
 import SolidBuildingStorefrontIcon from 'react-native-heroicons/solid/BuildingStorefrontIcon';
+import {editorMenu, editorScreens} from './editor/screens';
+import HallKeeper from './HallKeeper';
 
 export default {
   tab: {
@@ -10,4 +13,30 @@ export default {
     selectedIcon: SolidBuildingStorefrontIcon,
     load: () => import('./index'),
   },
+  screens: [
+    {
+      name: 'Stand',
+      path: 'stands/:exhibitorId',
+      title: 'stands.stand.title',
+      load: () => import('./Stand'),
+    },
+    {
+      name: 'Product',
+      path: 'stands/:exhibitorId/products/:productId',
+      title: 'stands.product.title',
+      load: () => import('./Product'),
+    },
+    {
+      name: 'Saved',
+      path: 'saved',
+      title: 'stands.saved.title',
+      load: () => import('./Saved'),
+    },
+    ...editorScreens,
+  ],
+  menu: [
+    ...editorMenu,
+    {title: 'stands.saved.title', icon: HeartIcon, screen: 'Saved'},
+  ],
+  background: [HallKeeper],
 };

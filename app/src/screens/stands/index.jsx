@@ -1,17 +1,56 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import BuildingStorefrontIcon from 'react-native-heroicons/outline/BuildingStorefrontIcon';
+import {QUERY_LENGTH} from '@exhibition/rules/standSearch';
 import TabHeader from '../../components/TabHeader';
-import EmptyState from '../../components/ui/EmptyState';
+import QueryState from '../../components/ui/QueryState';
 import Screen from '../../components/ui/Screen';
+import {space} from '../../theme';
+import MyStandPrompt from './editor/MyStandPrompt';
+import Listing from './hall/Listing';
+import useHall from './useHall';
+import useWays from './useWays';
 
 export default function Hall() {
   const {t} = useTranslation();
+  const ways = useWays();
+  const {query, categoryNames} = useHall();
+  const [text, setText] = useState('');
+  const search = {
+    label: t('stands.hall.search'),
+    value: text,
+    onChangeText: setText,
+    maxLength: QUERY_LENGTH,
+  };
   return (
-    <Screen header={<TabHeader />}>
-      <EmptyState
-        icon={BuildingStorefrontIcon}
-        title={t('stands.unavailable')}
-      />
+    <Screen
+      scroll={false}
+      background="surface"
+      header={<TabHeader search={search} />}>
+      <MyStandPrompt style={styles.prompt} />
+      <QueryState
+        query={query}
+        skeleton="cards"
+        empty={{
+          icon: BuildingStorefrontIcon,
+          title: t('stands.hall.empty'),
+          hint: t('stands.hall.emptyHint'),
+        }}>
+        {hall => (
+          <Listing
+            hall={hall}
+            categoryNames={categoryNames}
+            text={text}
+            onClearText={() => setText('')}
+            ways={ways}
+          />
+        )}
+      </QueryState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  prompt: {marginTop: space.md, marginHorizontal: space.lg},
+});

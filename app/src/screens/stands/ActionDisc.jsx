@@ -1,0 +1,34 @@
+import {StyleSheet} from 'react-native';
+import IconDisc from '../../components/ui/IconDisc';
+import Tappable from '../../components/ui/Tappable';
+import Text from '../../components/ui/Text';
+import {radii, space} from '../../theme';
+
+/** One of the equal actions on a stand's or a product's page. */
+export default function ActionDisc({icon, label, tone, ...props}) {
+  return (
+    <Tappable style={styles.action} {...props}>
+      <IconDisc icon={icon} tone={tone} size={50} />
+      <Text
+        centered
+        variant="pill"
+        weight={500}
+        color="primary"
+        style={styles.label}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    flexGrow: 1,
+    flexBasis: 76,
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    borderRadius: radii.md,
+  },
+  label: {alignSelf: 'stretch'},
+});

@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Chip from '../../../components/ui/Chip';
+import Text from '../../../components/ui/Text';
+import {space} from '../../../theme';
+import {NO_FILTERS, SWITCHES} from './filters';
+
+/** How many stands are listed, and the filters that narrow them. */
+export default function FilterChips({count, filters, categoryNames, onChange}) {
+  const {t} = useTranslation();
+  const applied = [
+    {name: 'category', label: categoryNames.get(filters.category)},
+    ...SWITCHES.map(({name, title}) => ({name, label: t(title)})),
+  ].filter(({name}) => filters[name]);
+  return (
+    <View style={styles.row}>
+      <Text heading={2} aria-live="polite" variant="rowTitle" weight={700}>
+        {t('stands.hall.count', {count})}
+      </Text>
+      {applied.map(({name, label}) => (
+        <Chip
+          key={name}
+          label={label}
+          onRemove={() => onChange({...filters, [name]: NO_FILTERS[name]})}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+});

@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
+import ChatBubbleOvalLeftIcon from 'react-native-heroicons/outline/ChatBubbleOvalLeftIcon';
+import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
+import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
+import Button from '../../../components/ui/Button';
+import useAreas from '../../../hooks/useAreas';
+import useCurrentEvent from '../../../hooks/useCurrentEvent';
+import {space} from '../../../theme';
+import ActionDisc from '../ActionDisc';
+
+// Each opens the chat, with its `opener` as the draft, unless an area brings a flow of that name.
+const USUAL = [
+  {
+    name: 'swapCard',
+    title: 'stands.stand.swapCard',
+    icon: IdentificationIcon,
+    opener: 'stands.stand.swapCardOpener',
+  },
+  {name: 'chat', title: 'stands.stand.chat', icon: ChatBubbleOvalLeftIcon},
+  {
+    name: 'requestMeeting',
+    title: 'stands.stand.requestMeeting',
+    icon: CalendarDaysIcon,
+    opener: 'stands.stand.requestMeetingOpener',
+  },
+];
+
+/** The ways to reach a stand. Without `ways` they are only shown, as in a preview. */
+export default function Actions({stand, ways}) {
+  const {t} = useTranslation();
+  const {exhibitorId} = useCurrentEvent();
+  const declared = useAreas('standActions');
+
+  if (ways && stand.id === exhibitorId) {
+    return (
+      <Button
+        icon={PencilSquareIcon}
+        label={t('stands.stand.edit')}
+        onPress={ways.toEditor}
+      />
+    );
+  }
+
+  const usual = USUAL.map(({name, title, icon, opener}) => [
+    name,
+    <ActionDisc
+      key={name}
+      icon={icon}
+      label={t(title)}
+      disabled={!ways}
+      onPress={() => ways.toChat(stand.id, opener && {draft: t(opener)})}
+    />,
+  ]);
+  const brought = declared.map(({name, Action}) => [
+    name,
+    <Action key={name} stand={stand} />,
+  ]);
+  return (
+    <View style={styles.row}>
+      {[...new Map([...usual, ...(ways ? brought : [])]).values()]}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
+});
