@@ -40,7 +40,7 @@ export const colors = {
 
 /** Each tone's `text` is readable on its `fill`. `dot` is for marks that have a label beside them. */
 export const tones = {
-  neutral: {text: colors.muted, fill: colors.page, dot: '#7F8C8D'},
+  neutral: {text: colors.muted, fill: '#E9ECF2', dot: '#7F8C8D'},
   brand: {text: colors.primary, fill: colors.tint, dot: colors.primary},
   accent: {text: colors.text, fill: colors.accent, dot: colors.accent},
   success: {text: colors.success, fill: '#E8F5E9', dot: colors.online},
