@@ -101,6 +101,11 @@ export function createThreads({shelf, read, onChange}) {
   return {
     sync,
     describe,
+
+    /** What the list knows is enough to write in a thread that was never opened here. */
+    introduce: conversation =>
+      threadOf(conversation.id).conversation ?? describe(conversation),
+
     refresh: id => threads.has(id) && sync(id),
 
     async restore() {

@@ -9,9 +9,11 @@ import PaperAirplaneIcon from 'react-native-heroicons/solid/PaperAirplaneIcon';
 import Banner from '../../../components/ui/Banner';
 import IconButton from '../../../components/ui/IconButton';
 import {useColumnStyle} from '../../../components/ui/screenWidth';
+import Text from '../../../components/ui/Text';
 import UploadStatus from '../../../components/UploadStatus';
 import useBottomInset from '../../../hooks/useBottomInset';
 import useCurrentEvent from '../../../hooks/useCurrentEvent';
+import useLeaveGuard from '../../../hooks/useLeaveGuard';
 import useUpload from '../../../hooks/useUpload';
 import {chat, isTeams} from '../../../store/chat';
 import {colors, sizes, space} from '../../../theme';
@@ -59,6 +61,7 @@ function Writing({to, conversation, product, onProductDone}) {
   const upload = useUpload('attachment', attachment =>
     draft.change({attachment}),
   );
+  useLeaveGuard(upload.isBusy);
   const input = useRef();
   const [sheet, setSheet] = useState();
   const [isFocused, setFocused] = useState(false);
@@ -96,7 +99,16 @@ function Writing({to, conversation, product, onProductDone}) {
           removeLabel={t('chat.composer.removeFile')}
           onRemove={() => draft.change({attachment: undefined})}>
           {isPicture(attachment) ? (
-            <PictureTile attachment={attachment} style={styles.thumbnail} />
+            <View style={styles.picture}>
+              <PictureTile attachment={attachment} style={styles.thumbnail} />
+              <Text
+                userText
+                weight={600}
+                numberOfLines={2}
+                style={styles.shrink}>
+                {attachment.name}
+              </Text>
+            </View>
           ) : (
             <FileRow attachment={attachment} />
           )}
@@ -207,5 +219,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   shrink: {flexShrink: 1},
-  thumbnail: {width: 64},
+  picture: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+  thumbnail: {width: 56},
 });

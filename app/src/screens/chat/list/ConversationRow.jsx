@@ -11,6 +11,7 @@ import useCurrentEvent from '../../../hooks/useCurrentEvent';
 import useSession from '../../../hooks/useSession';
 import {
   addressOf,
+  chat,
   isTeams,
   selectDraft,
   selectPeerOnline,
@@ -113,6 +114,13 @@ export default function ConversationRow({
         label: assigneeText,
       };
 
+  function open() {
+    if (conversation) {
+      chat().threads.introduce(conversation);
+    }
+    onOpen(conversationId ? {conversationId} : {exhibitorId});
+  }
+
   const spoken = [
     unread
       ? t('common.ui.withNew', {label: peer.name, number: unread})
@@ -128,7 +136,7 @@ export default function ConversationRow({
     <Tappable
       label={spoken.filter(Boolean).join(', ')}
       aria-current={isOpen}
-      onPress={() => onOpen(conversationId ? {conversationId} : {exhibitorId})}
+      onPress={open}
       style={[styles.row, isOpen && styles.open]}>
       <PeerAvatar peer={peer} online={isOnline} />
       <View style={styles.words}>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import BoltIcon from 'react-native-heroicons/outline/BoltIcon';
 import {LANGUAGES, LANGUAGE_NAMES} from '@exhibition/rules/languages';
+import Icon from '../../../components/ui/Icon';
 import QueryState from '../../../components/ui/QueryState';
 import Tappable from '../../../components/ui/Tappable';
 import Text from '../../../components/ui/Text';
@@ -10,7 +11,7 @@ import {useSavedRepliesQuery} from '../../../store/chatInbox';
 import {colors, radii, sizes, space} from '../../../theme';
 
 /** The stand's saved replies by language, starting with `firstLanguage` and then the viewer's. */
-export default function ReplyGroups({firstLanguage, onPress}) {
+export default function ReplyGroups({firstLanguage, icon, onPress}) {
   const {t, i18n} = useTranslation();
   const {eventId, exhibitorId} = useCurrentEvent();
   const query = useSavedRepliesQuery(
@@ -45,9 +46,10 @@ export default function ReplyGroups({firstLanguage, onPress}) {
                   key={reply.id}
                   onPress={() => onPress(reply)}
                   style={styles.reply}>
-                  <Text userText numberOfLines={4}>
+                  <Text userText numberOfLines={4} style={styles.text}>
                     {reply.text}
                   </Text>
+                  {icon && <Icon icon={icon} color={colors.muted} />}
                 </Tappable>
               ))}
             </View>
@@ -59,7 +61,11 @@ export default function ReplyGroups({firstLanguage, onPress}) {
 
 const styles = StyleSheet.create({
   group: {gap: space.sm},
+  text: {flex: 1},
   reply: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
     minHeight: sizes.target,
     paddingVertical: space.md,
     paddingHorizontal: space.lg,

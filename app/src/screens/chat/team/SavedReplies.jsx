@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import PencilIcon from 'react-native-heroicons/outline/PencilIcon';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import OfflineStrip from '../../../components/OfflineStrip';
 import Banner from '../../../components/ui/Banner';
@@ -34,7 +35,7 @@ export default function SavedReplies({navigation}) {
         )
       }>
       {exhibitorId ? (
-        <ReplyGroups onPress={setEdited} />
+        <ReplyGroups icon={PencilIcon} onPress={setEdited} />
       ) : (
         <Banner message={t('errors.forbidden')} />
       )}

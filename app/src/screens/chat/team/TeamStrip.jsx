@@ -5,7 +5,7 @@ import UserIcon from 'react-native-heroicons/outline/UserIcon';
 import Button from '../../../components/ui/Button';
 import {useColumnStyle} from '../../../components/ui/screenWidth';
 import Tag from '../../../components/ui/Tag';
-import {colors, space} from '../../../theme';
+import {colors, radii, shadows, space} from '../../../theme';
 import HandOnSheet from './HandOnSheet';
 import useAssigneeText from './useAssigneeText';
 import VisitorFacts from './VisitorFacts';
@@ -45,13 +45,15 @@ export default function TeamStrip({conversation}) {
 }
 
 const styles = StyleSheet.create({
-  strip: {borderBottomWidth: 1, borderColor: colors.border},
+  strip: {paddingTop: space.sm, paddingHorizontal: space.md},
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingVertical: space.sm,
-    paddingHorizontal: space.lg,
+    padding: space.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    ...shadows.row,
   },
   facts: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
 });

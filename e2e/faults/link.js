@@ -1,0 +1,57 @@
+import {once} from 'node:events';
+import net from 'node:net';
+
+/** What the server's frames of each kind contain. They are neither masked nor compressed. */
+export const ACKNOWLEDGEMENT = '[{"message":';
+export const NEW_MESSAGE = '["message:new"';
+
+/** A bad loopback connection to the server at `target`. `losses` counts what it swallowed. */
+export async function startLink(target) {
+  const {hostname, port} = new URL(target);
+  const wires = new Set();
+  const doomed = new Set();
+  let isCut = false;
+
+  const proxy = net.createServer(near => {
+    const far = net.connect(port, hostname);
+    const end = () => {
+      [near, far].forEach(wire => wire.destroy());
+      wires.delete(end);
+    };
+    wires.add(end);
+    [near, far].forEach(wire => wire.on('error', end).on('close', end));
+    near.pipe(far);
+    far.on('data', chunk => {
+      const kind = [...doomed].find(each => chunk.includes(each));
+      if (kind) {
+        doomed.delete(kind);
+        link.losses += 1;
+      } else {
+        near.write(chunk);
+      }
+    });
+    if (isCut) {
+      end();
+    }
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+
+  const link = {
+    origin: `http://127.0.0.1:${proxy.address().port}`,
+    losses: 0,
+    loseNext: kind => doomed.add(kind),
+    cut() {
+      isCut = true;
+      wires.forEach(end => end());
+    },
+    mend() {
+      isCut = false;
+      doomed.clear();
+    },
+    async close() {
+      link.cut();
+      await once(proxy.close(), 'close');
+    },
+  };
+  return link;
+}
