@@ -74,8 +74,12 @@ export const checked = (schema, code, isGood, details) =>
     test: value => !value || isGood(value),
   });
 
+// No character takes more than eight code units, so a huge text is refused without counting.
+const fits = (text, max) =>
+  text.length <= 8 * max && countCharacters(text) <= max;
+
 export const limited = (schema, max) =>
-  checked(schema, 'too_long', value => countCharacters(value) <= max, {
+  checked(schema, 'too_long', value => fits(value, max), {
     max,
   }).meta({jsonSchema: {maxLength: max}});
 

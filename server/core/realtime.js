@@ -1,11 +1,11 @@
 import {Server} from 'socket.io';
 import {admits, isLive} from '@exhibition/rules/events';
+import {MB} from '@exhibition/rules/limits';
 import {SECOND} from '@exhibition/rules/time';
 import {policyOf} from './access.js';
 import {coalesceWrites} from './coalesce.js';
 import {asRefusal, validated} from './routes.js';
 
-const MAX_FRAME_BYTES = 64 * 1024;
 // Far above an outbox or a burst of typing; past it a client is not waiting for answers.
 const MAX_UNANSWERED = 2000;
 
@@ -35,7 +35,7 @@ const HANDSHAKE = {access: 'invitee'};
 export function createRealtime({sessions, access, bus, jobs, clock, log}) {
   const io = new Server({
     serveClient: false,
-    maxHttpBufferSize: MAX_FRAME_BYTES,
+    maxHttpBufferSize: MB,
   });
   const declared = new Map();
   const connectListeners = [];

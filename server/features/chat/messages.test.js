@@ -118,6 +118,7 @@ test('bad messages are refused by name, and the next one goes through', async t 
   assert.deepEqual((await visitor.say('😀'.repeat(4001))).fields, {
     text: {code: 'too_long', max: 4000},
   });
+  assert.equal((await visitor.say('x'.repeat(500_000))).error, 'invalid');
   assert.deepEqual((await visitor.say(' \n\0')).fields, {
     text: {code: 'required'},
   });
