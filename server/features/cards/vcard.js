@@ -1,5 +1,6 @@
 // vCard 3.0, the newest that iOS, Android and Outlook all import.
 import fs from 'node:fs/promises';
+import ICAL from 'ical.js';
 import {withoutDirectionMarks} from '@exhibition/rules/cards';
 import {fileKey} from '@exhibition/rules/files';
 import {inBatches} from '../../core/database.js';
@@ -19,7 +20,7 @@ function nameParts(name) {
     : [words.at(-1), words.slice(0, -1).join(' ')];
 }
 
-async function vcardOf({card, note = ''}, photo) {
+function vcardOf({card, note = ''}, photo) {
   const text = (name, value, parameters = {}) =>
     value && [name, parameters, 'text', value];
   const properties = [
@@ -34,7 +35,6 @@ async function vcardOf({card, note = ''}, photo) {
     text('note', withoutDirectionMarks(note)),
     photo && ['photo', {encoding: 'b', type: 'JPEG'}, 'binary', photo],
   ];
-  const {default: ICAL} = await import('ical.js');
   return ICAL.stringify(['vcard', properties.filter(Boolean), []]);
 }
 
