@@ -5,7 +5,7 @@ import i18next from 'eslint-plugin-i18next';
 import {createNodeResolver, importX} from 'eslint-plugin-import-x';
 import globals from 'globals';
 
-const TESTS = ['**/*.test.{js,jsx}', '**/testing/**', 'app/jest.*'];
+const TESTS = ['**/*.test.{js,jsx}', '**/{testing,__mocks__}/**', 'app/jest.*'];
 const APP = ['app/**/*.{js,jsx}'];
 const APP_CONFIGS = ['app/*.config.js', 'app/jest.*'];
 const WEB_ONLY = ['**/*.web.{js,jsx}', 'app/web/**', 'app/src/**/console/**'];

@@ -67,7 +67,7 @@ export const mentionsBelow = folder =>
   sourcesIn(path.join(ROOT, folder))
     .map(file => path.relative(ROOT, file).replaceAll(path.sep, '/'))
     .filter(file => /\.jsx?$/.test(file))
-    .filter(file => !isTest(file) && !file.includes('/testing/'))
+    .filter(file => !isTest(file) && !/\/(testing|__mocks__)\//.test(file))
     .map(file => ({
       file,
       ...mentionsIn(fs.readFileSync(path.join(ROOT, file), 'utf8')),
