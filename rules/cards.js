@@ -118,3 +118,7 @@ export function mergeNotes(stored, {note, base = stored}) {
   }
   return stored.includes(note) ? stored : `${stored}\n\n${note}`;
 }
+
+/** The `mailto:` address. Escaped, so that a `?` in it cannot add a subject or a recipient. */
+export const mailAddress = address =>
+  `mailto:${encodeURIComponent(address).replace('%40', '@')}`;

@@ -1,4 +1,6 @@
+import {string} from 'yup';
 import {
+  checked,
   choice,
   filled,
   id,
@@ -7,6 +9,7 @@ import {
   listOf,
   paragraph,
   shape,
+  validate,
 } from './schema.js';
 import {QUERY_LENGTH} from './standSearch.js';
 import {nameKey} from './text.js';
@@ -53,3 +56,15 @@ export const tagsIn = text =>
       .map(tag => tag.trim())
       .filter(Boolean),
   );
+
+/** A lead as its form holds it: the tags in one line, and no owner as an empty one. */
+export const typedLeadInput = shape({
+  ...leadChangeInput.fields,
+  ownerId: string(),
+  tags: checked(
+    string(),
+    'tags',
+    text => !validate(leadChangeInput, {tags: tagsIn(text)}).fields,
+    {max: LEAD_LIMITS.tags, length: LEAD_LIMITS.tag},
+  ),
+});
