@@ -2,6 +2,7 @@ import accounts from './accounts/pages';
 import chat from './chat/pages';
 import events from './events/pages';
 import invitations from './invitations/pages';
+import stands from './stands/pages';
 
 /**
  * Every page of the console, in the order of the side bar. An area declares its own as
@@ -12,7 +13,13 @@ import invitations from './invitations/pages';
  * - A page `inEvent` lives under `/console/events/<id>/` and gets the prop `event`, once it
  *   is known that the reader organises it.
  */
-export const PAGES = [...events, ...invitations, ...chat, ...accounts];
+export const PAGES = [
+  ...events,
+  ...invitations,
+  ...stands,
+  ...chat,
+  ...accounts,
+];
 
 export const isOpenTo = user => page => !page.adminOnly || user.isAdmin;
 

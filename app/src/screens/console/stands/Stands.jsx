@@ -1,0 +1,147 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import BuildingStorefrontIcon from 'react-native-heroicons/outline/BuildingStorefrontIcon';
+import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
+import {foldForSearch} from '@exhibition/rules/text';
+import {MINUTE} from '@exhibition/rules/time';
+import EmptyState from '../../../components/ui/EmptyState';
+import Pills from '../../../components/ui/Pills';
+import QueryState from '../../../components/ui/QueryState';
+import SearchBox from '../../../components/ui/SearchBox';
+import StatusPill from '../../../components/ui/StatusPill';
+import {
+  useAllStandsQuery,
+  useDeleteStandMutation,
+} from '../../../store/consoleStands';
+import Page from '../parts/Page';
+import Pager from '../parts/Pager';
+import Row from '../parts/Row';
+import Table from '../parts/Table';
+import DeleteButton from './DeleteButton';
+
+const PAGE_SIZE = 50;
+
+const VIEWS = {
+  all: () => true,
+  unpublished: stand => !stand.published,
+  unstaffed: stand => stand.staffCount === 0,
+};
+
+function StandTable({eventId, stands}) {
+  const {t} = useTranslation('console');
+  const [deleteStand] = useDeleteStandMutation();
+  const [wantedPage, setPage] = useState(0);
+  const lastPage = Math.ceil(stands.length / PAGE_SIZE) - 1;
+  const page = Math.min(wantedPage, lastPage);
+  const rows = stands.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE);
+
+  const columns = [
+    {key: 'companyName', title: t('stands.list.company'), flex: 2},
+    {
+      key: 'published',
+      title: t('stands.list.state'),
+      render: ({published}) => (
+        <StatusPill
+          tone={published ? 'success' : 'warning'}
+          label={t(
+            published
+              ? 'stands.list.published'
+              : 'stands.list.views.unpublished',
+          )}
+        />
+      ),
+    },
+    {
+      key: 'staffCount',
+      title: t('stands.list.staff'),
+      render: ({staffCount}) => String(staffCount),
+    },
+    {
+      key: 'actions',
+      title: t('common.actions'),
+      width: 100,
+      render: ({id, companyName, staffCount}) =>
+        staffCount === 0 ? (
+          <DeleteButton
+            name={companyName}
+            effect={t('stands.list.deleteEffect')}
+            onDelete={() => deleteStand({eventId, id})}
+          />
+        ) : null,
+    },
+  ];
+
+  if (stands.length === 0) {
+    return (
+      <EmptyState
+        icon={MagnifyingGlassIcon}
+        title={t('app:common.ui.noMatches')}
+      />
+    );
+  }
+  return (
+    <>
+      <Pager
+        skipped={page * PAGE_SIZE}
+        shown={rows.length}
+        total={stands.length}
+        onPrevious={page > 0 && (() => setPage(page - 1))}
+        onNext={page < lastPage && (() => setPage(page + 1))}
+      />
+      <Table label={t('stands.list.title')} columns={columns} rows={rows} />
+    </>
+  );
+}
+
+export default function Stands({event: {id: eventId}}) {
+  const {t} = useTranslation('console');
+  const query = useAllStandsQuery(
+    {eventId},
+    {pollingInterval: MINUTE, refetchOnMountOrArgChange: true},
+  );
+  const [search, setSearch] = useState('');
+  const [view, setView] = useState('all');
+  const term = foldForSearch(search);
+
+  return (
+    <Page title={t('stands.list.title')} intro={t('stands.list.intro')}>
+      <QueryState
+        query={query}
+        empty={{
+          icon: BuildingStorefrontIcon,
+          title: t('stands.list.empty'),
+          hint: t('stands.list.emptyHint'),
+        }}>
+        {({items}) => (
+          <>
+            <Row share={320}>
+              <SearchBox
+                label={t('stands.list.search')}
+                value={search}
+                onChangeText={setSearch}
+              />
+              <Pills
+                label={t('stands.list.state')}
+                options={Object.keys(VIEWS).map(value => ({
+                  value,
+                  label: t(`stands.list.views.${value}`),
+                }))}
+                value={view}
+                onChange={setView}
+              />
+            </Row>
+            <StandTable
+              key={`${view} ${term}`}
+              eventId={eventId}
+              stands={items
+                .filter(VIEWS[view])
+                .filter(({companyName}) =>
+                  foldForSearch(companyName).includes(term),
+                )}
+            />
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

@@ -1,0 +1,41 @@
+import {standEditorApi} from './standEditor';
+
+const categoriesOf = eventId => `/events/${eventId}/categories`;
+
+export const {
+  useAllStandsQuery,
+  useDeleteStandMutation,
+  useSaveCategoryMutation,
+  useDeleteCategoryMutation,
+} = standEditorApi
+  .enhanceEndpoints({addTagTypes: ['Invitation']})
+  .injectEndpoints({
+    endpoints: build => ({
+      // Stands come from invitations, and so do their staff.
+      allStands: build.query({
+        query: ({eventId}) => `/events/${eventId}/exhibitors/all`,
+        providesTags: ['Invitation'],
+      }),
+      deleteStand: build.mutation({
+        query: ({eventId, id}) => ({
+          method: 'DELETE',
+          url: `/events/${eventId}/exhibitors/${id}`,
+        }),
+        invalidatesTags: ['Invitation'],
+      }),
+      saveCategory: build.mutation({
+        query: ({eventId, id, data}) =>
+          id
+            ? {method: 'PATCH', url: `${categoriesOf(eventId)}/${id}`, data}
+            : {method: 'POST', url: categoriesOf(eventId), data},
+        invalidatesTags: ['Categories'],
+      }),
+      deleteCategory: build.mutation({
+        query: ({eventId, id}) => ({
+          method: 'DELETE',
+          url: `${categoriesOf(eventId)}/${id}`,
+        }),
+        invalidatesTags: ['Categories'],
+      }),
+    }),
+  });
