@@ -1,1 +1,2 @@
+/* global jest */
 export default {open: jest.fn(async () => ({success: true}))};

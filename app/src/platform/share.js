@@ -1,7 +1,8 @@
 import Share from 'react-native-share';
 
-/** Opens the system's share sheet. Gives `{copied}`, which only a browser without one sets. */
-export async function shareLink({title, url}) {
-  await Share.open({title, subject: title, url, failOnCancel: false});
-  return {copied: false};
-}
+/** Gives `offered` once the share sheet has shown, `failed`, or in a browser `copied`. */
+export const shareLink = ({title, url}) =>
+  Share.open({title, subject: title, url, failOnCancel: false}).then(
+    () => 'offered',
+    () => 'failed',
+  );

@@ -1,13 +1,12 @@
+import {copyText} from './clipboard';
+
 /** Most desktop browsers have no share sheet, so there the link is copied. */
 export async function shareLink({title, url}) {
   if (!navigator.share) {
-    await navigator.clipboard.writeText(url);
-    return {copied: true};
+    return (await copyText(url)) ? 'copied' : 'failed';
   }
-  await navigator.share({title, url}).catch(error => {
-    if (error.name !== 'AbortError') {
-      throw error;
-    }
-  });
-  return {copied: false};
+  return navigator.share({title, url}).then(
+    () => 'offered',
+    error => (error.name === 'AbortError' ? 'offered' : 'failed'),
+  );
 }

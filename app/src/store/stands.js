@@ -13,6 +13,7 @@ const saving = (kind, list, idOf) => ({
   query: ({eventId, entry, saved}) => ({
     method: saved ? 'put' : 'delete',
     url: `/events/${eventId}/saved/${kind}/${idOf(entry)}`,
+    data: {},
   }),
   onQueryStarted({eventId, entry, saved}, {dispatch, queryFulfilled}) {
     const show = isSaved =>

@@ -9,9 +9,15 @@ export default function useShare(title, path) {
   const {t} = useTranslation();
   const {server} = useSession();
   const {eventId} = useCurrentEvent();
-  return () =>
-    shareLink({title, url: `${server}/events/${eventId}/${path}`}).then(
-      ({copied}) => copied && toast.success(t('stands.share.copied')),
-      () => toast.error(t('stands.share.failed')),
-    );
+  return async () => {
+    const outcome = await shareLink({
+      title,
+      url: `${server}/events/${eventId}/${path}`,
+    });
+    if (outcome === 'copied') {
+      toast.success(t('stands.share.copied'));
+    } else if (outcome === 'failed') {
+      toast.error(t('stands.share.failed'));
+    }
+  };
 }

@@ -1,10 +1,23 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {indexStands} from '@exhibition/rules/standSearch';
+import {colors} from '../../../theme';
 import Browse from './Browse';
 import {NO_FILTERS} from './filters';
 import Results from './Results';
 import useFilteredStands from './useFilteredStands';
+
+const TYPING_PAUSE = 250;
+
+/** What `text` was when the typing last paused. */
+function useAtPause(text) {
+  const [paused, setPaused] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setPaused(text), TYPING_PAUSE);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return paused;
+}
 
 /** The hall's stands: cards to browse, or what `text` finds. The filters apply to both. */
 export default function Listing({
@@ -27,7 +40,8 @@ export default function Listing({
     [stands, hall.categories],
   );
   const shared = {categoryNames, filters, onFilter: setChosen, ways};
-  const isSearching = text.trim() !== '';
+  const query = text.trim();
+  const pausedQuery = useAtPause(query);
 
   function clear() {
     setChosen(NO_FILTERS);
@@ -35,16 +49,28 @@ export default function Listing({
   }
 
   return (
-    <>
-      {/* Hidden and not removed, so that the first key press need not take the cards apart. */}
-      <View style={isSearching ? styles.hidden : styles.shown}>
+    <View style={styles.fill}>
+      {/* Covered at once, but hidden only at a pause: the first key press has no time for that. */}
+      <View style={query && pausedQuery ? styles.hidden : styles.fill}>
         <Browse hall={hall} stands={stands} {...shared} />
       </View>
-      {isSearching && (
-        <Results text={text} index={index} onClear={clear} {...shared} />
+      {Boolean(query) && (
+        <View style={[StyleSheet.absoluteFill, styles.cover]}>
+          <Results
+            text={query}
+            isTyping={query !== pausedQuery}
+            index={index}
+            onClear={clear}
+            {...shared}
+          />
+        </View>
       )}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({shown: {flex: 1}, hidden: {display: 'none'}});
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  hidden: {display: 'none'},
+  cover: {backgroundColor: colors.surface},
+});

@@ -7,6 +7,7 @@ import EmptyState from '../../../components/ui/EmptyState';
 import {useColumnStyle} from '../../../components/ui/screenWidth';
 import Text from '../../../components/ui/Text';
 import useBottomInset from '../../../hooks/useBottomInset';
+import useWide from '../../../hooks/useWide';
 import {space} from '../../../theme';
 import ProductTile from '../parts/ProductTile';
 import Shelf from '../parts/Shelf';
@@ -14,8 +15,11 @@ import StandRow from '../parts/StandRow';
 import FilterChips from './FilterChips';
 import useServerMatches from './useServerMatches';
 
-// What shows above a keyboard. The rest follow, so that a key press is answered at once.
-const FIRST_ROWS = 4;
+// Only these are drawn while typing, so that a key press is answered at once.
+const FIRST_ROWS = {narrow: 4, wide: 6};
+
+// Refilling a row costs far less than making another.
+const byPlace = (_stand, place) => String(place);
 
 // Products arrive later, and must not move the best stands from under a thumb.
 const ROWS_BEFORE_PRODUCTS = 3;
@@ -23,6 +27,7 @@ const ROWS_BEFORE_PRODUCTS = 3;
 /** Compact rows, so that several fit above the keyboard. `index` is of the filtered stands. */
 export default function Results({
   text,
+  isTyping,
   index,
   categoryNames,
   filters,
@@ -31,9 +36,10 @@ export default function Results({
   ways,
 }) {
   const {t} = useTranslation();
+  const firstRows = useWide() ? FIRST_ROWS.wide : FIRST_ROWS.narrow;
   const column = useColumnStyle();
   const bottomInset = useBottomInset();
-  const {matches, isWaiting, hasFailed} = useServerMatches(text);
+  const {matches, isWaiting, hasFailed} = useServerMatches(text, isTyping);
 
   const stands = useMemo(
     () =>
@@ -80,7 +86,8 @@ export default function Results({
   );
   return (
     <FlatList
-      data={stands}
+      data={isTyping ? stands.slice(0, firstRows) : stands}
+      keyExtractor={byPlace}
       renderItem={({item, index: place}) => (
         <View style={styles.item}>
           <StandRow
@@ -93,8 +100,8 @@ export default function Results({
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={nothing}
-      initialNumToRender={FIRST_ROWS}
-      maxToRenderPerBatch={FIRST_ROWS}
+      initialNumToRender={firstRows}
+      maxToRenderPerBatch={firstRows}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

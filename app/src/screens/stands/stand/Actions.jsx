@@ -10,13 +10,13 @@ import useCurrentEvent from '../../../hooks/useCurrentEvent';
 import {space} from '../../../theme';
 import ActionDisc from '../ActionDisc';
 
-// Each opens the chat, with its `opener` as the draft, unless an area brings a flow of that name.
+// A preview shows these. On a real stand each opens the chat, with any `opener` as the draft,
+// unless an area brings a flow of that name.
 const USUAL = [
   {
     name: 'swapCard',
     title: 'stands.stand.swapCard',
     icon: IdentificationIcon,
-    opener: 'stands.stand.swapCardOpener',
   },
   {name: 'chat', title: 'stands.stand.chat', icon: ChatBubbleOvalLeftIcon},
   {
