@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import ArrowsRightLeftIcon from 'react-native-heroicons/outline/ArrowsRightLeftIcon';
@@ -20,7 +20,7 @@ const OWN_ENTRIES = [
 ];
 
 /** The header's menu button, with the areas' entries for the person's role. */
-export default function HeaderMenu() {
+function HeaderMenu() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const current = useCurrentEvent();
@@ -62,6 +62,9 @@ export default function HeaderMenu() {
     </>
   );
 }
+
+// A tab's header is drawn again at each key press in its search.
+export default memo(HeaderMenu);
 
 const styles = StyleSheet.create({
   entry: {
