@@ -7,7 +7,8 @@ import sharp from 'sharp';
 import {findChromium} from '../scripts/lib/chromium.js';
 import {cardShow} from '../server/testing/cards.js';
 import {PASSWORD} from '../server/testing/show.js';
-import {button, openAs, showSection} from './steps/cards.js';
+import {button, showSection} from './steps/cards.js';
+import {openAs} from './steps/chat.js';
 import {VIEWPORTS} from './support/browser.js';
 import {journey, screenshot, see, signIn} from './support/index.js';
 
@@ -28,7 +29,7 @@ journey(
     const ana = await show.visitor('Ana Ferreira', {company: 'Casa Clara'});
     const ben = await show.visitor('Ben Okafor', {company: 'Northlight'});
 
-    const bens = await openAs(openPage, show, ben, '/networking');
+    const bens = await openAs(openPage, show, ben, 'networking');
     await bens.getByRole('img', {name: 'QR code of your card'}).waitFor();
     const video = path.join(server.env.DATA_DIR, 'camera.mjpeg');
     await film(await bens.screenshot(), video);
@@ -59,7 +60,7 @@ journey(
       );
 
       await see(anas, 'Private note');
-      await see(bens, 'Ana Ferreira');
+      await see(bens, 'Ana Ferreira scanned your code');
       await see(bens, 'Casa Clara');
       await screenshot(bens, 'cards-scanned');
       await anas.waitForFunction(camera => !camera.active, stream);

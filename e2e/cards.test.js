@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {readSheet} from 'read-excel-file/node';
 import {cardShow} from '../server/testing/cards.js';
-import {plainPicture} from '../server/testing/uploads.js';
-import {button, downloadBy, field, openAs, showSection} from './steps/cards.js';
+import {button, downloadBy, showSection} from './steps/cards.js';
+import {openAs} from './steps/chat.js';
+import {field, pngFile, upload} from './steps/stands.js';
 import {
   assertAccessible,
   journey,
@@ -29,23 +30,14 @@ journey(
     const show = await cardShow(server);
     const ana = await show.visitor('Ana');
     const jurgen = await show.visitor('Jürgen Groß', JURGEN);
-    const page = await openAs(openPage, show, ana, '/networking');
+    const page = await openAs(openPage, show, ana, 'networking');
 
     await button(page, 'Edit card').click();
     await field(page, 'Name').fill('Ana Ferreira');
     await field(page, 'Job title').fill('Interior architect');
     await field(page, 'Company').fill('Casa Clara');
     await field(page, 'Phone').fill('ring me');
-    const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Photo: Choose file').click();
-    await (
-      await chooser
-    ).setFiles({
-      name: 'me.png',
-      mimeType: 'image/png',
-      buffer: await plainPicture().png().toBuffer(),
-    });
-    await button(page, 'Photo: Replace').waitFor();
+    await upload(page, 'Photo', await pngFile());
     await button(page, 'Save card').click();
     await see(page, 'Enter a number such as');
     await check(page, 'editor');
@@ -123,14 +115,14 @@ journey(
       openPage,
       show,
       staff,
-      '/networking?section=swap',
+      'networking?section=swap',
       {viewport: 'desk'},
     );
     const phone = await openAs(
       openPage,
       show,
       jurgen,
-      `/stands/${staff.exhibitorId}`,
+      `stands/${staff.exhibitorId}`,
     );
 
     await button(phone, 'Swap card').click();
@@ -203,7 +195,7 @@ journey(
       openPage,
       show,
       await show.visitor('Ana Ferreira', {title: 'Architect'}),
-      '/networking?section=swap',
+      'networking?section=swap',
     );
 
     await button(page, /^Find people/).click();
@@ -226,7 +218,7 @@ journey(
 
     await button(page, 'View card: Jürgen Groß').click();
     await button(page, /^Chat$/).click();
-    await button(page, /^Add|^Attach/).click();
+    await button(page, 'Attach').click();
     await button(page, 'My card').click();
     await button(page, 'Send card').click();
     await button(page, /Ana Ferreira.*Architect/).waitFor();
@@ -244,7 +236,7 @@ journey(
     });
     const omar = await show.visitor('عمر خليل', {company: 'وادي الندى'});
     await omar.scan(layla);
-    const page = await openAs(openPage, show, omar, `/contacts/${layla.id}`, {
+    const page = await openAs(openPage, show, omar, `contacts/${layla.id}`, {
       language: 'ar',
     });
 

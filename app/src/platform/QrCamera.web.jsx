@@ -25,6 +25,7 @@ function shownSquare({videoWidth, videoHeight}) {
 }
 
 // The scanner reports a refusal as "no camera", so the stream is opened here and handed to it.
+// Being async turns the lack of `mediaDevices` on a page without HTTPS into a rejection.
 async function openStream() {
   return navigator.mediaDevices.getUserMedia({
     video: {facingMode: 'environment', width: 1280},

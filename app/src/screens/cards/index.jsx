@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import TabHeader from '../../components/TabHeader';
 import Pills from '../../components/ui/Pills';
 import Screen from '../../components/ui/Screen';
 import {columnStyle} from '../../components/ui/screenWidth';
+import {selectRequestCount} from '../../store/cards';
 import {space} from '../../theme';
 import Contacts from './contacts/Contacts';
 import MyCard from './own/MyCard';
@@ -16,6 +18,12 @@ export default function Networking({navigation, route}) {
   const names = Object.keys(SECTIONS);
   const section = names.find(name => name === route.params?.section) ?? 'card';
   const Section = SECTIONS[section];
+  const waiting = useSelector(selectRequestCount);
+
+  function labelOf(name) {
+    const label = t(`cards.sections.${name}`);
+    return name === 'swap' && waiting ? `${label} (${waiting})` : label;
+  }
 
   const header = (
     <>
@@ -25,7 +33,7 @@ export default function Networking({navigation, route}) {
           label={t('events.tabs.networking')}
           options={names.map(value => ({
             value,
-            label: t(`cards.sections.${value}`),
+            label: labelOf(value),
           }))}
           value={section}
           onChange={value => navigation.setParams({section: value})}

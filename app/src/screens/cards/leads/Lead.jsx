@@ -11,10 +11,11 @@ import Page from '../parts/Page';
 import LeadFacts from './LeadFacts';
 import LeadForm from './LeadForm';
 import StaffOnly from './StaffOnly';
+import useRereading from './useRereading';
 
 function LeadPage({stand, userId}) {
   const {t} = useTranslation();
-  const query = useLeadQuery({...stand, userId});
+  const query = useLeadQuery({...stand, userId}, useRereading());
 
   const face = ({card}) => (
     <CardFace card={card}>

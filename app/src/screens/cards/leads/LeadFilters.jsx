@@ -1,6 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {LEAD_SORTS, LEAD_SOURCES} from '@exhibition/rules/cardsLeads';
+import {
+  LEAD_LIMITS,
+  LEAD_SORTS,
+  LEAD_SOURCES,
+} from '@exhibition/rules/cardsLeads';
 import Button from '../../../components/ui/Button';
 import Chip from '../../../components/ui/Chip';
 import Field from '../../../components/ui/Field';
@@ -33,7 +37,7 @@ export default function LeadFilters({
       any,
       ...RATINGS.map(value => ({
         value,
-        label: t('cards.leads.ratingFrom', {rating: value}),
+        label: value === LEAD_LIMITS.rating ? `★ ${value}` : `★ ${value}+`,
       })),
     ],
     source: [

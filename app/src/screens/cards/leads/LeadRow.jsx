@@ -19,16 +19,17 @@ export default function LeadRow({lead, onPress}) {
       {lead.rating > 0 && <Stars value={lead.rating} />}
     </View>
   );
+  const tags = (
+    <View style={styles.tags}>
+      <Tag label={t(`cards.lead.source.${lead.source}`)} />
+      {lead.owner && <Tag icon={UserIcon} label={lead.owner.name} />}
+      {lead.tags.map(tag => (
+        <Tag key={tag} tone="brand" label={tag} />
+      ))}
+    </View>
+  );
   return (
-    <PersonRow card={lead.card} end={end} onPress={onPress}>
-      <View style={styles.tags}>
-        <Tag label={t(`cards.lead.source.${lead.source}`)} />
-        {lead.owner && <Tag icon={UserIcon} label={lead.owner.name} />}
-        {lead.tags.map(tag => (
-          <Tag key={tag} tone="brand" label={tag} />
-        ))}
-      </View>
-    </PersonRow>
+    <PersonRow card={lead.card} end={end} footer={tags} onPress={onPress} />
   );
 }
 
@@ -38,7 +39,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: space.xs,
-    maxWidth: '100%',
-    marginTop: space.xs,
   },
 });

@@ -15,6 +15,7 @@ import useSearch from '../useSearch';
 import LeadFilters from './LeadFilters';
 import LeadRow from './LeadRow';
 import StaffOnly from './StaffOnly';
+import useRereading from './useRereading';
 
 function LeadList({stand}) {
   const {t} = useTranslation();
@@ -23,7 +24,7 @@ function LeadList({stand}) {
   const [chosen, setChosen] = useState({});
   const [sheet, setSheet] = useState();
   const filter = {...chosen, q};
-  const query = useLeadsInfiniteQuery({...stand, filter});
+  const query = useLeadsInfiniteQuery({...stand, filter}, useRereading());
   const count = query.data?.pages[0].total;
   const isNarrowed = Object.entries(filter).some(
     ([name, value]) => value && name !== 'sort',
