@@ -4,25 +4,21 @@ import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import ChatBubbleOvalLeftIcon from 'react-native-heroicons/outline/ChatBubbleOvalLeftIcon';
 import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
 import {localised} from '@exhibition/rules/languages';
-import NotLiveBanner from '../../components/NotLiveBanner';
-import OfflineStrip from '../../components/OfflineStrip';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
-import Screen from '../../components/ui/Screen';
 import Tag from '../../components/ui/Tag';
 import Text from '../../components/ui/Text';
 import useCurrentEvent from '../../hooks/useCurrentEvent';
 import useTime from '../../hooks/useTime';
 import useWide from '../../hooks/useWide';
 import {colors, radii, shadows, space} from '../../theme';
-import MessageBar from '../chat/MessageBar';
 import ProductTile from './parts/ProductTile';
 import SharpPicture from './parts/SharpPicture';
 import Shelf from './parts/Shelf';
 import StandRow from './parts/StandRow';
 import Unavailable from './parts/Unavailable';
 import usePageTitle from './parts/usePageTitle';
-import TopBar from './stand/TopBar';
+import StandFrame from './stand/StandFrame';
 import {useViewCounting} from './useCounting';
 import useHall from './useHall';
 import useOpenStand from './useOpenStand';
@@ -48,22 +44,12 @@ function OpenProduct({stand, product}) {
   const label = saving.isSaved
     ? t('stands.saved.removeProduct')
     : t('stands.saved.addProduct');
-  const header = (
-    <>
-      <TopBar
-        stand={stand}
-        title={stand.companyName}
-        saving={{...saving, label}}
-        onShare={share}
-      />
-      <OfflineStrip />
-      <NotLiveBanner />
-    </>
-  );
   return (
-    <Screen
-      header={header}
-      footer={!isOwn && <MessageBar stand={stand} product={product} />}>
+    <StandFrame
+      stand={stand}
+      saving={{...saving, label}}
+      onShare={share}
+      product={product}>
       <View style={[styles.stack, isWide && styles.spread]}>
         {Boolean(product.imageUrl) && (
           <SharpPicture
@@ -131,7 +117,7 @@ function OpenProduct({stand, product}) {
           ))}
         </Shelf>
       )}
-    </Screen>
+    </StandFrame>
   );
 }
 

@@ -1,16 +1,10 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import NotLiveBanner from '../../components/NotLiveBanner';
-import OfflineStrip from '../../components/OfflineStrip';
-import Banner from '../../components/ui/Banner';
-import Screen from '../../components/ui/Screen';
-import useCurrentEvent from '../../hooks/useCurrentEvent';
 import {keepPictures} from '../../platform/keepPictures';
 import {fileSource} from '../../services/files';
-import MessageBar from '../chat/MessageBar';
 import Unavailable from './parts/Unavailable';
 import usePageTitle from './parts/usePageTitle';
-import TopBar from './stand/TopBar';
+import StandFrame from './stand/StandFrame';
 import StandView from './StandView';
 import {useVisitCounting} from './useCounting';
 import useOpenStand from './useOpenStand';
@@ -19,7 +13,6 @@ import useShare from './useShare';
 
 function OpenStand({stand}) {
   const {t} = useTranslation();
-  const {exhibitorId} = useCurrentEvent();
   const saving = useSavedStand(stand);
   const share = useShare(stand.companyName, `stands/${stand.id}`);
   usePageTitle(stand.companyName);
@@ -39,29 +32,15 @@ function OpenStand({stand}) {
   const label = saving.isSaved
     ? t('stands.saved.removeStand')
     : t('stands.saved.addStand');
-  const header = (
-    <>
-      <TopBar
-        stand={stand}
-        title={stand.companyName}
-        saving={{...saving, label}}
-        onShare={share}
-      />
-      <OfflineStrip />
-      <NotLiveBanner />
-      {!stand.published && (
-        <Banner strip message={t('stands.stand.unpublished')} />
-      )}
-    </>
-  );
   return (
-    <Screen
+    <StandFrame
+      stand={stand}
+      saving={{...saving, label}}
+      onShare={share}
       width="full"
-      padded={false}
-      header={header}
-      footer={stand.id !== exhibitorId && <MessageBar stand={stand} />}>
+      padded={false}>
       <StandView stand={stand} />
-    </Screen>
+    </StandFrame>
   );
 }
 

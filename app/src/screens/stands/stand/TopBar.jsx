@@ -27,7 +27,7 @@ function RoundButton({icon, ink, directed, ...props}) {
 }
 
 /** The head of a stand's pages, in its colour. `saving` is `{label, isSaved, toggle}`. */
-export default function TopBar({stand, title, saving, onShare}) {
+export default function TopBar({stand, saving, onShare}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -54,7 +54,7 @@ export default function TopBar({stand, title, saving, onShare}) {
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
           style={[styles.title, {color: ink}]}>
-          {title}
+          {stand.companyName}
         </Text>
         {stand.published && (
           <>
