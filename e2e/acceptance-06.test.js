@@ -54,14 +54,14 @@ journey(
       await anas.goto(`${server.origin}${show.path}/networking`);
       await signIn(anas, ana.email, PASSWORD);
       await showSection(anas, 'Scan/Swap');
-      await button(anas, 'Scan a QR code').click();
-      const stream = await anas.waitForFunction(
-        () => document.querySelector('video')?.srcObject,
-      );
+      const [stream] = await Promise.all([
+        anas.waitForFunction(() => document.querySelector('video')?.srcObject),
+        see(bens, 'Ana Ferreira scanned your code'),
+        button(anas, 'Scan a QR code').click(),
+      ]);
 
       await see(anas, 'Private note');
-      await see(bens, 'Ana Ferreira scanned your code');
-      await see(bens, 'Casa Clara');
+      await button(bens, /Ana Ferreira.*Casa Clara/).waitFor();
       await screenshot(bens, 'cards-scanned');
       await anas.waitForFunction(camera => !camera.active, stream);
       await button(anas, 'Back').click();

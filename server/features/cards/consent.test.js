@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {strFromU8, unzipSync} from 'fflate';
-import {SECOND} from '@exhibition/rules/time';
+import {DAY, SECOND, toIso} from '@exhibition/rules/time';
 import {cardShow} from '../../testing/cards.js';
 import {startTestServer} from '../../testing/server.js';
 import {readFile, uploadSample} from '../../testing/uploads.js';
@@ -101,10 +101,14 @@ async function markedShow(t) {
   };
 }
 
-test('visiting and chatting give away nothing of a card', async t => {
+test('visiting, chatting and asking for a meeting give away nothing of a card', async t => {
   const {ana, staff, say, assertSeen} = await markedShow(t);
   await ana.visit(staff);
   await say({text: 'Hello'});
+  await ana.does('POST', '/meetings', {
+    exhibitorId: staff.exhibitorId,
+    slots: [toIso(Math.ceil(server.now() / DAY) * DAY + DAY)],
+  });
   const [{id}] = (await staff.does('GET', '/conversations')).items;
   const asked = await staff.ask({conversationId: id});
   await assertSeen({});

@@ -97,8 +97,7 @@ export function createLeads(services) {
       .map(({userId}) => userId);
   }
 
-  const meetingsOf = async ({exhibitorId}) =>
-    (await services.meetings?.ofLeads(exhibitorId)) ?? new Map();
+  const meetingsOf = ({exhibitorId}) => services.meetings.ofLeads(exhibitorId);
 
   /** These people as whole leads, in the same order, less any who no longer consent. */
   async function describe(stand, userIds, meetings) {

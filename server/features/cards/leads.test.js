@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {MINUTE, SECOND, toIso} from '@exhibition/rules/time';
+import {DAY, MINUTE, SECOND, toIso} from '@exhibition/rules/time';
 import {cardShow, namesOf} from '../../testing/cards.js';
 import {startTestServer} from '../../testing/server.js';
 import {readFile, uploadSample} from '../../testing/uploads.js';
@@ -147,4 +147,24 @@ test('a team rates, tags and assigns leads, then filters and sorts them', async 
   const {tags, team} = await cleo.does('GET', `${cleo.leadsPath}/choices`);
   assert.deepEqual(tags, ['50%', 'Retail', 'Retail chain']);
   assert.deepEqual(namesOf(team), ['Cleo', 'Sam']);
+});
+
+test('a meeting makes no lead, and shows on one and in its export', async () => {
+  const {staff, ana} = await standAndVisitor();
+  const slot = toIso(Math.ceil(server.now() / DAY) * DAY + DAY);
+  const {exhibitorId} = staff;
+  const {id} = await ana.does('POST', '/meetings', {
+    exhibitorId,
+    slots: [slot],
+    topic: 'Prices',
+  });
+  await staff.does('POST', `/meetings/${id}/accept`, {slot});
+  assert.deepEqual(await staff.leads(), []);
+
+  await ana.scan(staff);
+  assert.deepEqual((await staff.leads())[0].meetings, [
+    {id, status: 'accepted', chosenSlot: slot, topic: 'Prices'},
+  ]);
+  const {bytes} = await staff.tries('GET', `${staff.leadsPath}.csv`);
+  assert.ok(bytes.toString().includes(`accepted ${slot} Prices`));
 });
