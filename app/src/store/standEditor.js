@@ -28,7 +28,8 @@ const writing = (request, apply) => ({
       dispatch(patchDraft(args, draft => apply(draft, reply.data, args)));
     }
   },
-  invalidatesTags: ['StandDraft'],
+  invalidatesTags: (_reply, error) =>
+    error?.fields?.category ? ['StandDraft', 'Categories'] : ['StandDraft'],
 });
 
 const replaced = (_draft, saved) => saved;
@@ -56,7 +57,10 @@ export const standEditorApi = api
         ),
       ),
       unpublishStand: build.mutation(
-        writing(() => ({method: 'POST', path: '/unpublish'}), replaced),
+        writing(
+          () => ({method: 'POST', path: '/unpublish', data: {}}),
+          replaced,
+        ),
       ),
       saveStandItem: build.mutation(
         writing(

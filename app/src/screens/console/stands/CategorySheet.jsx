@@ -49,7 +49,9 @@ export default function CategorySheet({event, category, reread, onClose}) {
               ]}
             />
             <Conflicts {...form} labelOf={() => label} />
-            <SubmitButton label={t('common.save')} />
+            <SubmitButton
+              label={t(category.id ? 'common.save' : 'stands.categories.add')}
+            />
           </>
         )}
       </SharedForm>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import PlusCircleIcon from 'react-native-heroicons/outline/PlusCircleIcon';
+import ExclamationCircleIcon from 'react-native-heroicons/outline/ExclamationCircleIcon';
 import {standChecklist} from '@exhibition/rules/stands';
 import Card from '../../../components/ui/Card';
 import ProgressBar from '../../../components/ui/ProgressBar';
@@ -40,7 +40,7 @@ export default function Checklist({stand, categories}) {
               <View key={key} role="listitem">
                 <Tag
                   tone="warning"
-                  icon={PlusCircleIcon}
+                  icon={ExclamationCircleIcon}
                   label={t(`stands.editor.checklist.steps.${key}`)}
                 />
               </View>

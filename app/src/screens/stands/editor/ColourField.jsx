@@ -21,14 +21,25 @@ export default function ColourField({name, label, shown}) {
   const {value, error, onChange} = useFormField(name, inputRef);
   return (
     <View style={styles.field}>
-      <TextField
-        ref={inputRef}
-        kind="code"
-        autoComplete="off"
-        dir="ltr"
-        {...{label, value, error}}
-        onChangeText={typed => onChange(asCode(typed))}
-      />
+      <View style={[styles.code, Boolean(error) && styles.refused]}>
+        <TextField
+          ref={inputRef}
+          kind="code"
+          autoComplete="off"
+          dir="ltr"
+          {...{label, value, error}}
+          onChangeText={typed => onChange(asCode(typed))}
+          style={styles.input}
+        />
+        <View aria-hidden style={[styles.sample, {backgroundColor: shown}]}>
+          <Text
+            centered
+            variant="subheading"
+            style={{color: readableTextOn(shown)}}>
+            {t('stands.editor.sample')}
+          </Text>
+        </View>
+      </View>
       <View
         role="radiogroup"
         aria-label={t('stands.editor.palette', {label})}
@@ -57,11 +68,6 @@ export default function ColourField({name, label, shown}) {
             </View>
           );
         })}
-      </View>
-      <View style={[styles.sample, {backgroundColor: shown}]}>
-        <Text centered variant="pill" style={{color: readableTextOn(shown)}}>
-          {t('stands.editor.sample')}
-        </Text>
       </View>
     </View>
   );
@@ -98,10 +104,15 @@ const styles = StyleSheet.create({
     borderColor: colors.chipBorder,
     borderRadius: radii.pill,
   },
+  code: {flexDirection: 'row', alignItems: 'flex-end', gap: space.sm},
+  refused: {alignItems: 'center'},
+  input: {flex: 1},
   sample: {
-    padding: space.sm,
+    justifyContent: 'center',
+    minWidth: 72,
+    minHeight: sizes.field,
     borderWidth: 1,
     borderColor: colors.chipBorder,
-    borderRadius: radii.sm,
+    borderRadius: radii.input,
   },
 });

@@ -19,6 +19,13 @@ function StandForm({draft, ids, reread}) {
   const [isPreviewing, setPreviewing] = useState(false);
   const afterSave = useRef(null);
 
+  // An untouched category is left out, since the organiser may have deleted it meanwhile.
+  const write = ({category, ...rest}) =>
+    saveDraft({
+      ...ids,
+      data: category === draft.category ? rest : {...rest, category},
+    }).unwrap();
+
   // Each button saves the draft first, and then does its own part.
   const then = step => () => {
     afterSave.current = step;
@@ -49,7 +56,7 @@ function StandForm({draft, ids, reread}) {
       schema={draftInput}
       record={draft}
       valuesOf={standValues}
-      write={data => saveDraft({...ids, data}).unwrap()}
+      write={write}
       reread={reread}
       onSaved={saved => afterSave.current(saved)}
       style={styles.form}>
