@@ -115,7 +115,6 @@ export async function startDevice(t, server, show, person) {
       ),
       tabs: {
         withLock: (_name, work) => work(),
-        tell() {},
         listen: () => () => {},
       },
       newId: randomUUID,

@@ -46,6 +46,9 @@ export async function startLink(target) {
     },
     mend() {
       isCut = false;
+    },
+    heal() {
+      link.mend();
       doomed.clear();
     },
     async close() {

@@ -38,18 +38,42 @@ export async function weatherStorm(t, {seed, steps, kills}) {
   const written = {a: [], b: []};
   let revival;
 
+  const listed = async () =>
+    (await staff.must('GET', `${show.path}/conversations`)).items;
+
+  // As in the app, the list is how a device learns of a conversation whose news it missed.
+  const openFromList = async () =>
+    (await listed()).forEach(desk.chat.threads.introduce);
+
   async function write(side) {
+    const device = devices[side];
     const text = `${side} ${written[side].length + 1}`;
-    const conversationId = desk.thread.conversation?.id;
-    if (
-      (side === 'a' || conversationId) &&
-      devices[side].outbox.length < OUTBOX_SIZE
-    ) {
-      await (side === 'a'
-        ? ask(text)
-        : desk.chat.send({conversationId}, {text}));
-      written[side].push(text);
+    const canWrite = () =>
+      device.outbox.length < OUTBOX_SIZE &&
+      (side === 'a' || desk.thread.conversation);
+    if (!canWrite()) {
+      [phone, desk].forEach(({link}) => link.heal());
+      await revival;
+      await until(async () => {
+        await openFromList();
+        return canWrite();
+      });
     }
+    await (side === 'a'
+      ? ask(text)
+      : desk.chat.send({conversationId: desk.thread.conversation.id}, {text}));
+    written[side].push(text);
+  }
+
+  // However slow the machine, each life of the server loses at least one acknowledgement.
+  async function loseAcknowledgement() {
+    const {link} = phone;
+    const before = link.losses;
+    link.mend();
+    await until(() => phone.outbox.length === 0);
+    link.loseNext(ACKNOWLEDGEMENT);
+    await write('a');
+    await until(() => link.losses > before);
   }
 
   const actions = {
@@ -61,6 +85,7 @@ export async function weatherStorm(t, {seed, steps, kills}) {
     restart: side => devices[side].restart(),
   };
 
+  await write('a');
   const script = fc.sample(fc.noBias(step), {seed, numRuns: steps});
   const stretch = Math.ceil(steps / (kills + 1));
   for (const [index, {action, side, afterMs}] of script.entries()) {
@@ -72,13 +97,14 @@ export async function weatherStorm(t, {seed, steps, kills}) {
     } else if (index % stretch === 10) {
       // A few steps fall into the outage, and the rest meet a running server.
       await revival;
+      await loseAcknowledgement();
     }
     await setTimeout(afterMs);
     await actions[action](side);
   }
   await revival;
 
-  [phone, desk].forEach(({link}) => link.mend());
+  [phone, desk].forEach(({link}) => link.heal());
   await until(() => phone.outbox.length + desk.outbox.length === 0);
   // Real links lose frames only by breaking, and a reconnection is what finds a lost last one.
   for (const {link} of [phone, desk]) {
@@ -86,6 +112,7 @@ export async function weatherStorm(t, {seed, steps, kills}) {
     link.mend();
   }
 
+  await openFromList();
   const stored = await history(visitor);
   for (const side of ['a', 'b']) {
     const texts = stored
@@ -94,10 +121,7 @@ export async function weatherStorm(t, {seed, steps, kills}) {
     assert.deepEqual(texts, written[side]);
     assert.deepEqual(await wholeThread(devices[side], stored.length), stored);
   }
-  assert.equal(
-    (await staff.must('GET', `${show.path}/conversations`)).items.length,
-    1,
-  );
+  assert.equal((await listed()).length, 1);
   t.diagnostic(
     `${written.a.length} + ${written.b.length} messages, ${phone.link.losses + desk.link.losses} lost frames`,
   );

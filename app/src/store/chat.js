@@ -2,7 +2,8 @@
 import {createSlice} from '@reduxjs/toolkit';
 import uuid from 'react-native-uuid';
 import {toIso} from '@exhibition/rules/time';
-import {onOtherTab, tellOtherTabs, withTabLock} from '../platform/tabs';
+import {onStoredElsewhere} from '../platform/storedElsewhere';
+import {withTabLock} from '../platform/tabs';
 import {startChat} from '../services/chat';
 import {NOBODY} from '../services/chat/company';
 import {BLANK_DRAFT} from '../services/chat/drafts';
@@ -15,7 +16,9 @@ import {declareCached, declareOwned} from '../services/stored';
 import {selectEvent} from './core';
 import {addSlice, store} from './index';
 
-const outbox = declareOwned({name: 'chat.outbox', version: 1, unsent: true});
+const OUTBOX = 'chat.outbox';
+
+const outbox = declareOwned({name: OUTBOX, version: 1, unsent: true});
 const drafts = declareOwned({name: 'chat.drafts', version: 1});
 const threads = declareCached({name: 'chat.threads', version: 1});
 
@@ -98,8 +101,7 @@ function start(eventId, topic) {
     },
     tabs: {
       withLock: (name, work) => withTabLock(`${topic} ${name}`, work),
-      tell: () => tellOtherTabs(topic),
-      listen: listener => onOtherTab(topic, listener),
+      listen: listener => onStoredElsewhere(OUTBOX, listener),
     },
     newId: () => uuid.v4(),
     now: () => toIso(clock.now()),

@@ -19,7 +19,8 @@ import {device} from '../../../testing/device';
 import {PASSWORD, withServer} from '../../../testing/server';
 import {session} from '../../services/session';
 import {socket} from '../../services/socket';
-import {chat} from '../../store/chat';
+import {store} from '../../store';
+import {chat, selectOutbox} from '../../store/chat';
 
 const world = withServer({CHAT_PER_MINUTE: '1000'});
 
@@ -174,6 +175,14 @@ test('the 51st waiting message is refused with its text kept', async () => {
   await expectComposer('One more');
 
   act(world.goOnline);
+  // One wait for each, since every message waits for the disk on the server.
+  for (let count = 1; count <= texts.length; count += 1) {
+    await waitFor(() =>
+      expect(selectOutbox(store.getState()).length).toBeLessThanOrEqual(
+        texts.length - count,
+      ),
+    );
+  }
   await expectTexts(texts);
   await press('Send');
   await expectTexts([...texts, 'One more']);

@@ -24,8 +24,9 @@ const payloadOf = ({
 
 /**
  * `shelves` has the stored `outbox`, `threads` and `drafts`. `tabs` has `withLock(name, work)`,
- * `tell()` and `listen(listener)`. `show` gets each new `outbox`, `thread`, `draft`, `presence`
- * and `typing`. Stop it before the socket or the HTTP client serves anyone else.
+ * and `listen(listener)` for another tab's changes to the outbox. `show` gets each new `outbox`,
+ * `thread`, `draft`, `presence` and `typing`.
+ * Stop it before the socket or the HTTP client serves anyone else.
  */
 export function startChat({
   eventId,

@@ -18,17 +18,23 @@ const inOrder = (one, other) =>
  */
 export function createOutbox({shelf, tabs, post, onChange}) {
   const inTurn = createQueue();
+  let shown = new Map();
   let isStopped = false;
 
   const stored = async () =>
     (await shelf.entries()).map(([, entry]) => entry).sort(inOrder);
 
   async function show() {
-    const entries = await stored();
+    // An unchanged entry stays the same object, so that its bubble is not drawn again.
+    shown = new Map(
+      (await stored()).map(entry => {
+        const text = JSON.stringify(entry);
+        return [text, shown.get(text) ?? entry];
+      }),
+    );
     if (!isStopped) {
-      onChange(entries);
+      onChange([...shown.values()]);
     }
-    return entries;
   }
 
   /** A stopped outbox writes nothing, since a sign-out may just have wiped its shelf. */
@@ -41,7 +47,6 @@ export function createOutbox({shelf, tabs, post, onChange}) {
         }
         await change(entries);
       });
-      tabs.tell();
       await show();
     });
 
@@ -51,8 +56,22 @@ export function createOutbox({shelf, tabs, post, onChange}) {
       return entry && change(entry, entries);
     });
 
-  const note = ({clientId}, facts) =>
-    amend(clientId, entry => shelf.write(clientId, {...entry, ...facts}));
+  const refuse = ({clientId}, refusal) =>
+    amend(clientId, entry => shelf.write(clientId, {...entry, refusal}));
+
+  // Stored before sending: once the event has ended, a resend could not find it out again.
+  const address = (exhibitorId, conversationId) =>
+    edit(entries =>
+      Promise.all(
+        entries
+          .filter(
+            entry => entry.exhibitorId === exhibitorId && !entry.conversationId,
+          )
+          .map(entry =>
+            shelf.write(entry.clientId, {...entry, conversationId}),
+          ),
+      ),
+    );
 
   const remove = clientId => amend(clientId, () => shelf.remove(clientId));
 
@@ -81,13 +100,13 @@ export function createOutbox({shelf, tabs, post, onChange}) {
         await remove(entry.clientId);
       } else {
         const conversationId = await post.startConversation(entry.exhibitorId);
-        await note(entry, {conversationId});
+        await address(entry.exhibitorId, conversationId);
       }
     } catch (failure) {
       if (isTemporary(failure)) {
         throw failure;
       }
-      await note(entry, {refusal: failure});
+      await refuse(entry, failure);
     }
     return true;
   }

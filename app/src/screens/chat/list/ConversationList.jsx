@@ -33,13 +33,15 @@ function TeamFilters({filter, onChange}) {
   ];
   return (
     <View style={styles.filters}>
-      <Pills
-        label={t('chat.list.show')}
-        options={options}
-        value={filter}
-        onChange={onChange}
-        style={styles.fill}
-      />
+      <View style={styles.fill}>
+        <Pills
+          scroll
+          label={t('chat.list.show')}
+          options={options}
+          value={filter}
+          onChange={onChange}
+        />
+      </View>
       <IconButton
         variant="tonal"
         icon={BoltIcon}

@@ -1,24 +1,14 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
 import {foldForSearch, searchTerms} from '@exhibition/rules/text';
 import useCurrentEvent from '../../../hooks/useCurrentEvent';
 import useOnline from '../../../hooks/useOnline';
+import useSettledText from '../../../hooks/useSettledText';
 import {chat, isVisit, selectOutbox} from '../../../store/chat';
 import {
   useConversationSearchInfiniteQuery,
   useConversationsInfiniteQuery,
 } from '../../../store/chatInbox';
-
-const TYPING_PAUSE = 250;
-
-function useSettled(text) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(setSettled, TYPING_PAUSE, text);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return text && settled;
-}
 
 // A conversation can move up a page between the reading of one page and the next.
 const itemsOf = data => [
@@ -41,7 +31,7 @@ export default function useConversations(filter, search) {
   const {eventId} = useCurrentEvent();
   const isOnline = useOnline();
   const outbox = useSelector(selectOutbox);
-  const q = useSettled(search.trim());
+  const q = useSettledText(search.trim());
   const asksServer = Boolean(q) && isOnline;
   const listed = useConversationsInfiniteQuery({eventId, filter});
   const found = useConversationSearchInfiniteQuery(

@@ -27,7 +27,9 @@ function Bubble({message, conversation, isOwn, endsRun, onOptions}) {
   return (
     <View
       style={[styles.line, isOwn && styles.ownLine]}
-      onPointerEnter={() => setPointedAt(isDesk())}
+      onPointerEnter={({nativeEvent}) =>
+        setPointedAt(nativeEvent.pointerType === 'mouse')
+      }
       onPointerLeave={() => setPointedAt(false)}>
       <Pressable
         accessible={false}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import EllipsisVerticalIcon from 'react-native-heroicons/outline/EllipsisVerticalIcon';
 import {useSelector} from 'react-redux';
 import BackButton from '../../../components/ui/BackButton';
@@ -9,8 +9,11 @@ import IconButton from '../../../components/ui/IconButton';
 import Text from '../../../components/ui/Text';
 import useAreas from '../../../hooks/useAreas';
 import {selectPeerOnline, selectTypist} from '../../../store/chat';
-import {colors, space} from '../../../theme';
+import {colors, sizes, space} from '../../../theme';
 import PeerAvatar from '../PeerAvatar';
+
+// On a narrower screen the name needs the avatar's place.
+const ROOMY_FROM = 300;
 
 /** `onBack` is missing beside the list, where the header is a plain bar. */
 export default function ThreadHeader({thread, peer, onBack}) {
@@ -20,6 +23,9 @@ export default function ThreadHeader({thread, peer, onBack}) {
   const typist = useSelector(state => selectTypist(state, id));
   const isOnline = useSelector(state => selectPeerOnline(state, conversation));
   const actions = useAreas('threadActions');
+  const hasRoomForAvatar =
+    useWindowDimensions().width >=
+    ROOMY_FROM + actions.length * (sizes.target + space.sm);
   const status = typist
     ? t('chat.thread.typing', {name: typist})
     : [
@@ -32,7 +38,7 @@ export default function ThreadHeader({thread, peer, onBack}) {
   const content = (
     <View style={styles.row}>
       {onBack && <BackButton onPress={onBack} />}
-      {peer && (
+      {peer && hasRoomForAvatar && (
         <PeerAvatar
           peer={peer}
           online={isOnline}

@@ -1,0 +1,2 @@
+/** Only browser tabs share their storage. */
+export const onStoredElsewhere = () => () => {};
