@@ -15,6 +15,8 @@ import {toMillis} from './time.js';
 
 export const EVENT_STATUSES = ['draft', 'open', 'closed'];
 
+export const MEETING_MINUTES = {min: 10, max: 240, usual: 30};
+
 /** When visitors are first let in. */
 export const opensAt = event => event.opensAt ?? event.startsAt;
 
@@ -77,6 +79,7 @@ const eventFields = {
   timezone: zone(),
   status: choice(EVENT_STATUSES),
   hallLayout: shape({width: hallSide(), height: hallSide()}),
+  meetingMinutes: integer().min(MEETING_MINUTES.min).max(MEETING_MINUTES.max),
   // The languages that content is written in. The first is also that of mail to new people.
   languages: listOf(language(), LANGUAGES.length).min(1),
 };

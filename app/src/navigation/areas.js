@@ -3,9 +3,10 @@ import stands from '../screens/stands/area';
 import seminars from '../screens/seminars/area';
 import cards from '../screens/cards/area';
 import chat from '../screens/chat/area';
+import meetings from '../screens/meetings/area';
 import notices from '../screens/notices/area';
 
-export const areas = [stands, seminars, cards, chat, notices];
+export const areas = [stands, seminars, cards, chat, meetings, notices];
 
 export const tabs = areas.flatMap(area => area.tab ?? []);
 

@@ -21,6 +21,7 @@ const event = record({
   status: text,
   hallLayout: record({width: count, height: count}),
   languages: many(text),
+  meetingMinutes: count,
   isSample: yesNo,
   version: count,
   role: text,

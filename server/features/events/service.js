@@ -91,18 +91,20 @@ export function createEvents(services) {
     },
 
     /** How to write to one of an event's people, unless their invitation is revoked. */
-    async readerOf(event, userId) {
-      const invitation = await db
+    async readerOf(event, userId, trx = db) {
+      const invitation = await trx
         .selectFrom('invitations')
         .select(['email', 'name', 'locale'])
         .where('eventId', '=', event.id)
         .where('userId', '=', userId)
         .where('status', '!=', 'revoked')
         .executeTakeFirst();
-      return (
-        invitation &&
-        readerOf(invitation, await services.accounts.byId(userId), event)
-      );
+      const user = await trx
+        .selectFrom('users')
+        .select(['locale', 'timezone'])
+        .where('id', '=', userId)
+        .executeTakeFirst();
+      return invitation && readerOf(invitation, user, event);
     },
 
     organiserIds: async (trx, eventId) =>
@@ -147,7 +149,7 @@ export function createEvents(services) {
     },
 
     async update({eventId, userId}, {version, ...changes}) {
-      await db.transaction().execute(async trx => {
+      const announce = await db.transaction().execute(async trx => {
         const event = await lockEvent(trx, eventId);
         requireVersion(event, version);
         // A draft that has opened by itself stays open when its dates are moved.
@@ -158,8 +160,14 @@ export function createEvents(services) {
           await services.stands.fitToHall(trx, changed);
         }
         await saveEvent(trx, changed);
+        const isShorter =
+          changed.startsAt > event.startsAt || changed.endsAt < event.endsAt;
+        return isShorter
+          ? services.meetings.fitToEvent(trx, changed)
+          : undefined;
       });
       access.eventChanged(eventId);
+      announce?.();
       return seenBy(userId, eventId);
     },
 

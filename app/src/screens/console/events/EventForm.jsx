@@ -1,5 +1,5 @@
 import {useFormikContext} from 'formik';
-import {useEffect, useEffectEvent, useMemo} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -9,7 +9,6 @@ import {
 } from '@exhibition/rules/events';
 import {LANGUAGES, LANGUAGE_NAMES} from '@exhibition/rules/languages';
 import {TEXT_LIMITS} from '@exhibition/rules/limits';
-import {offsetLabel, zoneNames} from '@exhibition/rules/time';
 import Card from '../../../components/ui/Card';
 import Checkbox from '../../../components/ui/Checkbox';
 import ChoiceRow from '../../../components/ui/ChoiceRow';
@@ -20,31 +19,17 @@ import Select from '../../../components/ui/Select';
 import SubmitButton from '../../../components/ui/SubmitButton';
 import Text from '../../../components/ui/Text';
 import useFormField from '../../../components/ui/useFormField';
-import {clock} from '../../../services/clock';
+import useZoneOptions from '../../../hooks/useZoneOptions';
 import {space} from '../../../theme';
 import {LANGUAGE_OPTIONS} from '../parts/options';
 import Row from '../parts/Row';
 import {inputOf, readTime} from './eventValues';
 import TimeField from './TimeField';
 
-const isListed = zone =>
-  /^(UTC$|(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/)/.test(
-    zone,
-  );
-
 function Times({values: {timezone, startsAt}}) {
   const {t} = useTranslation('console');
   const start = readTime(startsAt, timezone).instant;
-  const zones = useMemo(
-    () =>
-      zoneNames()
-        .filter(zone => isListed(zone) || zone === timezone)
-        .map(zone => ({
-          value: zone,
-          label: `${zone.replaceAll('_', ' ')} (${offsetLabel(start ?? clock.now(), zone)})`,
-        })),
-    [start, timezone],
-  );
+  const zones = useZoneOptions(timezone, start);
   const time = (name, hint) => (
     <TimeField
       name={name}
@@ -66,6 +51,12 @@ function Times({values: {timezone, startsAt}}) {
         {time('endsAt', t('events.form.endsHint'))}
       </Row>
       {time('opensAt', t('events.form.opensHint'))}
+      <FormField
+        name="meetingMinutes"
+        kind="number"
+        label={t('meetings.length')}
+        hint={t('meetings.lengthHint')}
+      />
     </Card>
   );
 }

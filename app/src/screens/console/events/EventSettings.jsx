@@ -10,6 +10,7 @@ import {useDraft} from '../parts/Drafts';
 import Page from '../parts/Page';
 import EventForm from './EventForm';
 import {changesTo, valuesOf} from './eventValues';
+import useLostMeetings from './useLostMeetings';
 
 export default function EventSettings({event}) {
   const {t} = useTranslation('console');
@@ -18,6 +19,7 @@ export default function EventSettings({event}) {
   // `{base, values, wasStale?}`: what was typed, and the version that it was typed over.
   const [draft, setDraft] = useDraft(`event ${event.id}`);
   const [discards, countDiscard] = useReducer(count => count + 1, 0);
+  const lostMeetings = useLostMeetings(event);
   const base = draft?.base ?? event;
 
   function edit(values) {
@@ -43,10 +45,14 @@ export default function EventSettings({event}) {
   }
 
   async function save(input) {
+    const changes = changesTo(base, input);
+    if (!(await lostMeetings.approve(changes))) {
+      return;
+    }
     const {error} = await changeEvent({
       eventId: event.id,
       version: base.version,
-      ...changesTo(base, input),
+      ...changes,
     });
     if (!error) {
       setDraft(undefined);
@@ -85,6 +91,7 @@ export default function EventSettings({event}) {
         onEdit={edit}
         onSubmit={save}
       />
+      {lostMeetings.sheet}
     </Page>
   );
 }

@@ -1,4 +1,5 @@
 // An event as it is typed in its form. Times are clock readings in the event's own zone.
+import {MEETING_MINUTES} from '@exhibition/rules/events';
 import {hasEdits} from '@exhibition/rules/merge';
 import {instantsAt, toMillis, wallClock} from '@exhibition/rules/time';
 
@@ -34,6 +35,7 @@ export const blankValues = (timezone, language) => ({
   opensAt: '',
   status: 'draft',
   hallLayout: {width: '6', height: '4'},
+  meetingMinutes: `${MEETING_MINUTES.usual}`,
   languages: language,
 });
 
@@ -51,6 +53,7 @@ export const valuesOf = event => ({
     width: `${event.hallLayout.width}`,
     height: `${event.hallLayout.height}`,
   },
+  meetingMinutes: `${event.meetingMinutes}`,
   languages: event.languages.join(),
 });
 
@@ -69,7 +72,8 @@ export const inputOf = values => ({
 
 /** Only what was edited, so that saving a new name cannot move a time or undo an opening. */
 export function changesTo(event, input) {
-  const before = {...inputOf(valuesOf(event)), hallLayout: event.hallLayout};
+  const {hallLayout, meetingMinutes} = event;
+  const before = {...inputOf(valuesOf(event)), hallLayout, meetingMinutes};
   return Object.fromEntries(
     Object.entries(input).filter(([field, value]) =>
       hasEdits(before[field], value),

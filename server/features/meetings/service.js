@@ -1,0 +1,74 @@
+import {attends, sideOf, stateOf} from '@exhibition/rules/meetings';
+import {found} from '../../core/replies.js';
+import {createBooking} from './booking.js';
+import {calendarEntry, calendarFile} from './calendar.js';
+import {createChanges} from './changes.js';
+import {createDiary, slotsFor} from './diary.js';
+import {findMeetings, knownTo, meetingOf} from './rows.js';
+import {createUpkeep} from './upkeep.js';
+
+export function createMeetings(services) {
+  const {config, db, clock} = services;
+  const changes = createChanges(services);
+
+  const list = caller => findMeetings(db, knownTo(caller));
+
+  async function entriesOf({event, userId}, meetings) {
+    const {language} = await services.events.readerOf(event, userId);
+    const context = {userId, event, language, publicUrl: config.publicUrl};
+    return meetings.map(meeting => calendarEntry(meeting, context));
+  }
+
+  return {
+    ...createBooking(services, changes),
+    ...createDiary(services),
+    ...createUpkeep(services, changes),
+    list,
+    one: (caller, id) => meetingOf(db, caller, id),
+
+    /** Free slots to offer instead. `zone` is the caller's, and counts if they are the visitor. */
+    async slotsInstead(caller, id, zone) {
+      const meeting = await meetingOf(db, caller, id);
+      return slotsFor(db, caller.event, meeting, {
+        zone: sideOf(meeting, caller.userId) === 'visitor' ? zone : undefined,
+        now: clock.now(),
+      });
+    },
+
+    async calendarOf(caller, id) {
+      const meeting = await meetingOf(db, caller, id);
+      found(meeting.startsAt);
+      return calendarFile(await entriesOf(caller, [meeting]));
+    },
+
+    /** Cancelled meetings stay in it, so that importing it again removes them. */
+    async agenda(caller) {
+      const booked = (await list(caller)).filter(
+        meeting => meeting.startsAt && attends(meeting, caller.userId),
+      );
+      return calendarFile(await entriesOf(caller, booked));
+    },
+
+    /** A stand's meetings, by the id of their visitor. */
+    async ofLeads(exhibitorId) {
+      const byVisitor = new Map();
+      const meetings = await findMeetings(db, query =>
+        query.where('meetings.exhibitorId', '=', exhibitorId),
+      );
+      for (const meeting of meetings) {
+        const {id, requesterId, chosenSlot, topic} = meeting;
+        const isExpired = stateOf(meeting, clock.now()) === 'expired';
+        byVisitor.set(requesterId, [
+          ...(byVisitor.get(requesterId) ?? []),
+          {
+            id,
+            status: isExpired ? 'expired' : meeting.status,
+            chosenSlot,
+            topic,
+          },
+        ]);
+      }
+      return byVisitor;
+    },
+  };
+}
