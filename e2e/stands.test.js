@@ -85,6 +85,7 @@ for (const viewport of ['phone', 'desk']) {
       await see(page, 'Oak Works');
 
       await page.getByRole('searchbox').fill('tungsten');
+      await seeNo(page, 'New products');
       const lamp = page.getByRole('button', {name: /Lamp 1/});
       await lamp.waitFor();
       await assertAccessible(page);
@@ -169,6 +170,7 @@ journey(
     await see(page, /^Offline/);
     await seePicture(page, logoUrl);
     await page.getByRole('searchbox').fill('lumen');
+    await seeNo(page, 'New products');
     await page.getByRole('button', {name: /^Lümen/}).click();
     await seePicture(page, bannerUrl);
     await press(page, 'Show all 8');
