@@ -10,8 +10,7 @@ import useCurrentEvent from '../../../hooks/useCurrentEvent';
 import {space} from '../../../theme';
 import ActionDisc from '../ActionDisc';
 
-// A preview shows these. On a real stand each opens the chat, with any `opener` as the draft,
-// unless an area brings a flow of that name.
+// A preview shows these. On a real stand, an area's action of the same name takes the place.
 const USUAL = [
   {
     name: 'swapCard',
@@ -23,7 +22,6 @@ const USUAL = [
     name: 'requestMeeting',
     title: 'stands.stand.requestMeeting',
     icon: CalendarDaysIcon,
-    opener: 'stands.stand.requestMeetingOpener',
   },
 ];
 
@@ -43,14 +41,14 @@ export default function Actions({stand, ways}) {
     );
   }
 
-  const usual = USUAL.map(({name, title, icon, opener}) => [
+  const usual = USUAL.map(({name, title, icon}) => [
     name,
     <ActionDisc
       key={name}
       icon={icon}
       label={t(title)}
       disabled={!ways}
-      onPress={() => ways.toChat(stand.id, opener && {draft: t(opener)})}
+      onPress={() => ways.toChat(stand.id)}
     />,
   ]);
   const brought = declared.map(({name, Action}) => [
