@@ -226,7 +226,7 @@ journey(
     await choose(page, 'Language', 'Deutsch');
     await inspect(page, 'invite');
     await page.goBack();
-    await see(page, 'Discard what you typed?');
+    await see(page, 'Discard your changes?');
     await answer(page, 'Cancel');
     await page.waitForURL('**/invitations');
     await answer(page, 'Invite');

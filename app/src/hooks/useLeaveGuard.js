@@ -1,8 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {confirm} from '../components/ui/confirm';
-import {warnBeforeClosing} from '../platform/closeWarning';
+import useCloseWarning from './useCloseWarning';
 
 /**
  * While `hasUnsaved`, leaving the screen or closing the tab asks first. Gives `ask(leave)` for
@@ -30,6 +29,6 @@ export default function useLeaveGuard(hasUnsaved) {
   usePreventRemove(hasUnsaved, ({data}) =>
     ask(() => navigation.dispatch(data.action)),
   );
-  useEffect(() => (hasUnsaved ? warnBeforeClosing() : undefined), [hasUnsaved]);
+  useCloseWarning(hasUnsaved);
   return ask;
 }

@@ -69,6 +69,10 @@ http.interceptors.request.use(async config => {
     // A large file on a slow line takes as long as it takes, and the person can cancel.
     config.timeout = 0;
   }
+  // Without a body, axios would announce a form, which the server does not take.
+  if (['post', 'put', 'patch'].includes(config.method)) {
+    config.data ??= {};
+  }
   if (!config.anonymous) {
     config.owner ??= bearer.owner();
     config.token = await bearer.accessToken();

@@ -17,10 +17,10 @@ import {
   issueCredentialsFile,
   useInvitationSummaryQuery,
 } from '../../../store/consoleInvitations';
-import {saveFile} from '../parts/files';
+import useCloseWarning from '../../../hooks/useCloseWarning';
+import {saveFile} from '../../../platform/saveFile';
 import Page from '../parts/Page';
 import Row from '../parts/Row';
-import useCloseWarning from '../parts/useCloseWarning';
 
 /** `kind` is `issue` or `reissue`; `count` is how many people it would reach. */
 function Batch({kind, count, hasMail, disabled, onIssue}) {
@@ -64,7 +64,12 @@ export default function Credentials({event}) {
 
   async function asFile(options) {
     const file = await dispatch(issueCredentialsFile(event.id, options));
-    const save = () => saveFile(file, `credentials ${event.name}.csv`);
+    const save = () =>
+      saveFile({
+        name: `credentials ${event.name}.csv`,
+        type: 'text/csv',
+        bytes: file,
+      });
     save();
     return {
       message: t('events.credentials.saved'),

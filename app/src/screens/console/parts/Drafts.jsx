@@ -1,5 +1,5 @@
 import {createContext, useCallback, useContext, useState} from 'react';
-import useCloseWarning from './useCloseWarning';
+import useCloseWarning from '../../../hooks/useCloseWarning';
 
 const DraftContext = createContext();
 

@@ -13,10 +13,11 @@ import ProgressBar from '../../../../components/ui/ProgressBar';
 import Text from '../../../../components/ui/Text';
 import useErrorText from '../../../../hooks/useErrorText';
 import {space} from '../../../../theme';
-import {chooseFile, saveFile} from '../../parts/files';
+import useCloseWarning from '../../../../hooks/useCloseWarning';
+import {chooseFile} from '../../../../platform/pickers.web';
+import {saveFile} from '../../../../platform/saveFile';
 import Page from '../../parts/Page';
 import Row from '../../parts/Row';
-import useCloseWarning from '../../parts/useCloseWarning';
 import FileLayout from './FileLayout';
 import ImportedRows from './ImportedRows';
 import {sampleFile} from './sampleFile';
@@ -80,7 +81,9 @@ export default function Import({event}) {
       variant="secondary"
       icon={ArrowDownTrayIcon}
       label={t('events.import.sample')}
-      onPress={() => saveFile(sampleFile(t), 'invitees.csv')}
+      onPress={() =>
+        saveFile({name: 'invitees.csv', type: 'text/csv', bytes: sampleFile(t)})
+      }
     />
   );
 
