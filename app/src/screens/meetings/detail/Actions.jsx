@@ -38,7 +38,7 @@ export default function Actions({meeting, userId, now}) {
         <Button
           variant="secondary"
           label={t(
-            state === 'accepted'
+            state === 'accepted' && openSlots(meeting, now).length === 0
               ? 'meetings.detail.move'
               : 'meetings.offer.title',
           )}

@@ -42,8 +42,8 @@ export default function OtherTime({minutes, theirZone, onAdd, onClose}) {
       }>
       <Text color="muted">
         {t('meetings.picker.eventRuns', {
-          range: time.formatRange(event.startsAt, event.endsAt),
-          zone: time.zoneLabel(read.instant ?? event.startsAt),
+          start: time.formatWithZone(event.startsAt),
+          end: time.formatWithZone(event.endsAt),
         })}
       </Text>
       <MomentField

@@ -20,7 +20,7 @@ export default function Request({route, navigation}) {
   const {t} = useTranslation();
   const exhibitorId = route.params.standId;
   const {eventId, event} = useCurrentEvent();
-  const {data: stand} = useStandQuery({eventId, standId: exhibitorId});
+  const {data: stand} = useStandQuery({eventId, exhibitorId});
   const {data: staffing} = useStaffingQuery({eventId, exhibitorId});
   const [request, {data: sent}] = useRequestMeetingMutation();
   const [isDirty, setDirty] = useState(false);
