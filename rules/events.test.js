@@ -89,6 +89,14 @@ test('each bad field is named with its cause', () => {
   });
 });
 
+test('a list that is too long is refused without reading it all', () => {
+  const {fields} = validate(eventChangeInput, {
+    languages: Array(50_000).fill('xx'),
+  });
+  assert.equal(fields.languages.code, 'too_many');
+  assert.ok(Object.keys(fields).length < 50);
+});
+
 test('any JSON gives a value or named problems, and unknown keys never pass', () => {
   const key = fc.constantFrom(
     'name',

@@ -102,7 +102,13 @@ export const integer = () => number().integer();
 
 export const choice = values => string().oneOf(values);
 
-export const listOf = (item, max) => array(item.required()).max(max);
+// One item too many is enough to refuse it, so the rest are never looked at.
+export const listOf = (item, max) =>
+  array(item.required())
+    .max(max)
+    .transform(value =>
+      Array.isArray(value) ? value.slice(0, max + 1) : value,
+    );
 
 export const language = () => choice(LANGUAGES);
 

@@ -1,5 +1,11 @@
+// Normalising a run of combining marks takes time that grows with its square. No language
+// needs more than 30, so longer runs are broken up as Unicode's stream-safe format does.
+const LONG_RUN = /(?:(?!\u034f)\p{M}){30}(?=(?!\u034f)\p{M})/gu;
+
+const composed = text => text.replace(LONG_RUN, '$&\u034f').normalize('NFC');
+
 /** A character is a code point after NFC, so that 😀 and é count once on every device. */
-export const countCharacters = text => Array.from(text.normalize('NFC')).length;
+export const countCharacters = text => Array.from(composed(text)).length;
 
 // Controls (tab and line feed aside) and halves of surrogate pairs cannot be stored or shown.
 // eslint-disable-next-line no-control-regex
@@ -7,7 +13,7 @@ const UNSTORABLE = /[\0-\x08\x0b-\x1f\x7f\ud800-\udfff]/gu;
 
 /** Text as it is stored: NFC, Unix line ends, no control characters, trimmed. */
 export const tidyText = text =>
-  text.replace(/\r\n?/g, '\n').replace(UNSTORABLE, '').normalize('NFC').trim();
+  composed(text.replace(/\r\n?/g, '\n').replace(UNSTORABLE, '')).trim();
 
 /** As `tidyText`, for a name or title, where any run of white space is one space. */
 export const tidyLine = text => tidyText(text).replace(/[^\S\u3000]+/g, ' ');

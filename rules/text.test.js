@@ -48,6 +48,14 @@ test('tidied text can be stored, and tidying it again changes nothing', () => {
   );
 });
 
+test('a pile of combining marks is normalised in short runs, and none is lost', () => {
+  const runs = tidyText(`x${'\u0301\u0316'.repeat(5000)}`)
+    .slice(1)
+    .split('\u034f');
+  assert.equal(Math.max(...runs.map(run => run.length)), 30);
+  assert.equal(runs.join('').length, 10_000);
+});
+
 test('addresses compare trimmed, in lower case and without invisible marks', () => {
   assert.equal(
     normaliseEmail('\ufeff ANA@Example.com\u200f '),

@@ -64,6 +64,18 @@ const openApi = {
   refResolver: {buildLocalReference: schema => schema.$id},
 };
 
+const STOP_GRACE = 5000;
+
+/** Running requests get a moment to finish. A kept-alive or silent connection holds nothing up. */
+function endConnections(server) {
+  const sweeper = setInterval(() => server.closeIdleConnections(), 100).unref();
+  const deadline = setTimeout(
+    () => server.closeAllConnections(),
+    STOP_GRACE,
+  ).unref();
+  server.once('close', () => [sweeper, deadline].forEach(clearTimeout));
+}
+
 /** Builds the whole server without listening. `app.services` holds the core and each feature. */
 export async function buildApp(
   config,
@@ -121,12 +133,7 @@ export async function buildApp(
   app.addHook('preClose', async () => {
     services.mail.drain();
     services.realtime.close();
-    // A connection whose request is still running would otherwise be kept alive afterwards.
-    const sweeper = setInterval(
-      () => app.server.closeIdleConnections(),
-      100,
-    ).unref();
-    app.server.once('close', () => clearInterval(sweeper));
+    endConnections(app.server);
   });
   app.addHook('onClose', async () => {
     await Promise.all(modules.map(({name}) => services[name].close?.()));

@@ -137,6 +137,8 @@ test('a wrong setting is refused by name', () => {
   for (const [name, value] of [
     ['PORT', 'eighty'],
     ['SAMPLE_SHOW', 'no'],
+    ['TRUST_PROXY', 'true'],
+    ['HOST', ''],
     ['PUBLIC_URL', 'fair.example.com'],
   ]) {
     assert.throws(() => readConfig({[name]: value}), new RegExp(name));

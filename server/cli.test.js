@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import net from 'node:net';
 import {after, test} from 'node:test';
 import {launchServer, sampleSignIns} from './testing/server.js';
 import {PASSWORD, firstSignIn, newAdmin, signIn} from './testing/show.js';
@@ -29,6 +31,14 @@ test('`admin` creates and resets an admin while the server runs', async () => {
     server.cli('admin', 'ana'),
     /"ana" is not an email address/,
   );
+});
+
+test('a silent connection does not keep the server from stopping', async () => {
+  const other = await launchServer();
+  const silent = net.connect(other.env.PORT, '127.0.0.1').on('error', () => {});
+  await once(silent, 'connect');
+  await other.close();
+  await assert.rejects(fetch(other.origin));
 });
 
 test('the sample show is made once, is live, and never returns after its removal', async () => {

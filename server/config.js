@@ -17,7 +17,7 @@ const whole = (fallback, minimum, maximum = 1e9) => ({
 const oneOf = (...values) => ({...text(values[0]), enum: values});
 
 const SETTINGS = {
-  HOST: text('127.0.0.1'),
+  HOST: text('127.0.0.1', '^[\\w.:-]+$'),
   PORT: whole(3000, 1, 65535),
   PUBLIC_URL: text('', '^(https?://[^/\\s?#]+/?)?$'),
   DATA_DIR: text('./data'),
@@ -26,7 +26,7 @@ const SETTINGS = {
   DATABASE_URL: text('', '^(postgres(ql)?://.+)?$'),
   SMTP_URL: text('', '^(smtps?://.+)?$'),
   MAIL_FROM: text(''),
-  TRUST_PROXY: text(''),
+  TRUST_PROXY: text('', '^[\\da-fA-F.:/, ]*$'),
   CHAT_PER_MINUTE: whole(120, 1),
   FREE_SPACE_FLOOR_MB: whole(1024, 0),
   LOG_LEVEL: oneOf('info', 'debug', 'warn', 'error', 'silent'),

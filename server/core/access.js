@@ -111,8 +111,8 @@ export function createAccess({db, clock, caches, bus}) {
    * so a change or revocation applies to the very next request.
    */
   async function enter(identity, eventId, {beforeEntry = false} = {}) {
-    const key = invitationKey(eventId, identity.userId);
-    const invitation = isId(eventId) && (await invitations.get(key));
+    const key = isId(eventId) && invitationKey(eventId, identity.userId);
+    const invitation = key && (await invitations.get(key));
     const event = invitation && (await events.get(eventId));
     if (!event) {
       throw new Refusal('not_found');

@@ -118,6 +118,14 @@ for (const declaration of server.app.declared.routes) {
   });
 }
 
+test('an event id that is no text is not found', async () => {
+  const refusal = await staff.refusal('POST', '/analytics', {
+    eventId: {toString: 1},
+    events: [],
+  });
+  assert.equal(refusal.error, 'not_found');
+});
+
 test('only the documented routes are public', () => {
   const open = server.app.declared.routes.filter(
     ({access}) => access === 'public',

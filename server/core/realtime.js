@@ -164,7 +164,6 @@ export function createRealtime({sessions, access, bus, jobs, clock, log}) {
     io,
     /** Each gives a Socket.IO target to `emit` on. An empty list of rooms reaches nobody. */
     to: names => (names.length > 0 ? io.to(names) : {emit() {}}),
-    toEvent: eventId => io.to(rooms.event(eventId)),
     toUser: (eventId, userId) => io.to(rooms.user(eventId, userId)),
     toStaff: exhibitorId => io.to(rooms.staff(exhibitorId)),
 

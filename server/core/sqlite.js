@@ -79,6 +79,12 @@ function connect(file) {
   // Else every statement that changes several rows journals its pages to a temporary file.
   database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
+  // SQLite's own knows only ASCII.
+  database.function(
+    'lower',
+    {deterministic: true},
+    text => text?.toLowerCase() ?? null,
+  );
   const statements = new LRUCache({
     max: 500,
     maxSize: 1_000_000,

@@ -112,6 +112,15 @@ export function createMail({config, db, clock, secrets, jobs, log}) {
       return rows.map(row => row.id);
     },
 
+    /** Takes back a letter that has not gone out yet. */
+    cancel: (trx, id) =>
+      trx
+        .updateTable('mails')
+        .set({state: 'failed', letter: null})
+        .where('id', '=', id ?? '')
+        .where('state', '=', 'queued')
+        .execute(),
+
     /** Lets the letters in hand finish and leaves the rest queued. */
     drain() {
       stopping = true;
