@@ -12,6 +12,8 @@ import {
 const withSide = (table, side) =>
   table
     .addColumn(`lastSeq${side}`, 'integer', startingAt(0))
+    // Its last message that is no note about a meeting: only those ask or answer anything.
+    .addColumn(`wordsSeq${side}`, 'integer', startingAt(0))
     .addColumn(`readSeq${side}`, 'integer', startingAt(0))
     .addColumn(`noticedSeq${side}`, 'integer', startingAt(0))
     .addColumn(`blocked${side}`, 'integer', startingAt(0))
@@ -63,6 +65,7 @@ export async function up(db) {
     .addColumn('text', 'text', required)
     .addColumn('fileUrl', 'text')
     .addColumn('cardOf', 'text')
+    .addColumn('isNote', 'integer', required)
     // What the message carries besides text, such as an attachment or a product.
     .addColumn('extras', 'text')
     .addColumn('createdAt', 'text', required)

@@ -104,22 +104,28 @@ export function setReminders(group, reminders) {
   return schedule(group);
 }
 
-export function applyNoticeSettings(next) {
+// The device may hold reminders from an earlier run, of an event that is not open now.
+async function allGroups() {
+  const ids = (await attempt(notifications.scheduledIds)) ?? [];
+  return [
+    ...new Set([...reminderGroups.keys(), ...ids.map(id => id.split(' ')[0])]),
+  ];
+}
+
+export async function applyNoticeSettings(next) {
   settings = next;
-  return Promise.all([...reminderGroups.keys()].map(schedule));
+  const isAffected = group =>
+    reminderGroups.has(group) || isMuted(settings, group.split(':')[0]);
+  await Promise.all((await allGroups()).filter(isAffected).map(schedule));
 }
 
 /** Removes the reminders of an event that the person can no longer enter. */
-export const dropRemindersOf = eventId =>
-  attempt(async () => {
-    for (const id of await notifications.scheduledIds()) {
-      const [group] = id.split(' ');
-      if (group.endsWith(`:${eventId}`)) {
-        reminderGroups.delete(group);
-        await notifications.cancel(id);
-      }
-    }
-  });
+export async function dropRemindersOf(eventId) {
+  const groups = (await allGroups()).filter(group =>
+    group.endsWith(`:${eventId}`),
+  );
+  await Promise.all(groups.map(group => setReminders(group, [])));
+}
 
 session.onEnd(() => {
   reminderGroups.clear();

@@ -156,3 +156,33 @@ test('with mail, a chosen password is not the organiser’s to reset', async () 
   });
   assert.equal(items[0].refused, 'use_reset_link');
 });
+
+test('a reset lifts the pause after wrong passwords', async () => {
+  const {email} = await (await createShow(server)).join('visitor');
+  for (let n = 0; n < 10; n++) {
+    await assert.rejects(
+      signIn(server, email, `guess ${n}`),
+      /invalid_credentials/,
+    );
+  }
+  await reset(await resetLink(email), 'a new passphrase');
+  assert.equal((await signIn(server, email, 'a new passphrase')).email, email);
+});
+
+test('credentials that are still queued do not go to someone who was revoked', async () => {
+  const show = await createShow(server);
+  const {email} = await mailCredentials(show);
+  const {items} = await show.organiser.must(
+    'GET',
+    `${show.path}/invitations?q=${email}`,
+  );
+  await show.organiser.must(
+    'DELETE',
+    `${show.path}/invitations/${items[0].id}`,
+  );
+  await deliver();
+  assert.deepEqual(
+    mailbox.mails.filter(({recipients}) => recipients.includes(email)),
+    [],
+  );
+});

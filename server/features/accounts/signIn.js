@@ -7,9 +7,11 @@ export function createSignIn(services, accounts) {
   const failures = limits.create('passwords', {count: 10, period: 15 * MINUTE});
 
   // Counted per account and network address together: an office is not slowed by its
-  // colleagues, and a stranger elsewhere cannot lock the owner out.
+  // colleagues, and a stranger elsewhere cannot lock the owner out. A reset starts afresh.
   const checkPassword = (email, ip, user, password) =>
-    failures.guess(`${email} ${ip}`, () => isRightPassword(user, password));
+    failures.guess(`${email} ${ip} ${user?.passwordHash}`, () =>
+      isRightPassword(user, password),
+    );
 
   /** Runs `work` unless the password was replaced while Argon2 was checking it. */
   const whileUnchanged = (user, refusal, work) =>

@@ -25,7 +25,12 @@ const leadsBetween = (one, other) =>
     )
     .map(([person, {exhibitorId}]) => ({person, exhibitorId}));
 
-function steps({clock, realtime, notices, stats}, trx, eventId, afterCommit) {
+function steps(
+  {clock, realtime, notices, stats, chat},
+  trx,
+  eventId,
+  afterCommit,
+) {
   const swaps = trx.selectFrom('cardSwaps').selectAll();
 
   const between = (oneId, otherId) =>
@@ -204,6 +209,9 @@ function steps({clock, realtime, notices, stats}, trx, eventId, afterCommit) {
         'swap:update',
         ended,
         withdrawn.map(({exhibitorId}) => exhibitorId),
+      );
+      afterCommit.push(() =>
+        chat.parted(eventId, [swap.fromUserId, swap.toUserId].filter(Boolean)),
       );
       return ended;
     },

@@ -38,6 +38,14 @@ export function createConversations(services) {
     return {conversation, side: found(sideOf(conversation, caller))};
   }
 
+  const areContacts = ({eventId, userId, peerId}) =>
+    services.cards.areContacts(eventId, userId, peerId);
+
+  /** Whether its two sides may still hear from each other. */
+  const isOpen = async conversation =>
+    !isBlocked(conversation) &&
+    (!conversation.peerId || areContacts(conversation));
+
   const announceChange = conversation =>
     realtime
       .to(roomsOf(conversation))
@@ -77,24 +85,11 @@ export function createConversations(services) {
 
   return {
     membership,
+    areContacts,
+    isOpen,
     announceChange,
     partiesOf: parties.get,
     forget: id => parties.invalidate([id]),
-
-    /** Presence of the other side of these conversations, and of nobody else. */
-    async watch(caller, ids, socket) {
-      const members = await Promise.all(ids.map(id => membership(caller, id)));
-      const others = members
-        .filter(({conversation}) => !isBlocked(conversation))
-        .map(({conversation: {userId, peerId, exhibitorId}, side}) =>
-          side === 'a' ? {userId: peerId, exhibitorId} : {userId},
-        );
-      const idsOf = key => others.map(other => other[key]).filter(Boolean);
-      return services.presence.watch(socket, 'chat', {
-        userIds: idsOf('userId'),
-        exhibitorIds: idsOf('exhibitorId'),
-      });
-    },
 
     async markRead(caller, id, upTo) {
       const {conversation, side} = await membership(caller, id);
@@ -162,6 +157,7 @@ export function createConversations(services) {
       const {conversation, side} = await membership(caller, id);
       await change(db, id, {[columnOf('blocked', side)]: Number(blocked)});
       parties.invalidate([id]);
+      bus.publish('chat:parted', {rooms: conversation.rooms});
       announceChange(conversation);
     },
   };

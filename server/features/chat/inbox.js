@@ -45,7 +45,7 @@ export function createInbox({db}) {
       all: sql`1 = 1`,
       mine: isMine,
       blocked: sql`${mine('blocked')} = 1`,
-      unanswered: sql`(${theirs('lastSeq')} > ${mine('lastSeq')} and ${isOpen})`,
+      unanswered: sql`(${theirs('wordsSeq')} > ${mine('wordsSeq')} and ${isOpen})`,
       unread: sql`(${theirs('lastSeq')} > ${mine('readSeq')} and (${isMine} or c."assigneeId" is null))`,
     };
   }
@@ -55,12 +55,10 @@ export function createInbox({db}) {
       contains(viewpoint(caller).theirs('searchText'), term),
     );
     const inText = contains(sql`lower(text)`, q.toLowerCase());
-    // SQLite lowers ASCII only, so other scripts are also tried as they were typed.
-    const asTyped = contains('text', q);
     return eb =>
       eb.or([
         eb.and(name),
-        sql`exists (select 1 from messages where "conversationId" = c.id and (${inText} or ${asTyped}))`,
+        sql`exists (select 1 from messages where "conversationId" = c.id and ${inText})`,
       ]);
   }
 
@@ -146,7 +144,7 @@ export function createInbox({db}) {
         lastMessage: messageAt(row.id, lastSeqOf(row)) ?? null,
         readSeq: mine('readSeq'),
         peerReadSeq: theirs('readSeq'),
-        unanswered: theirs('lastSeq') > mine('lastSeq'),
+        unanswered: theirs('wordsSeq') > mine('wordsSeq'),
         blockedByMe: mine('blocked'),
         blockedByPeer: theirs('blocked'),
       };

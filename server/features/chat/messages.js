@@ -3,7 +3,6 @@ import {messageProblems} from '@exhibition/rules/chat';
 import {Refusal} from '@exhibition/rules/errors';
 import {MINUTE} from '@exhibition/rules/time';
 import {messagesOf, shownMessage} from './messageRows.js';
-import {isBlocked} from './sides.js';
 import {createWriter} from './writer.js';
 
 const CATCH_UP_PAGE = 200;
@@ -17,7 +16,10 @@ const chipOf = ({id, exhibitorId, name, translations, imageUrl}) => ({
   imageUrl,
 });
 
-export function createMessages(services, {membership, announceChange, forget}) {
+export function createMessages(
+  services,
+  {membership, announceChange, forget, areContacts, isOpen},
+) {
   const {config, db, clock, realtime, limits} = services;
   const writer = createWriter(services);
   const sent = limits.create('chat', {
@@ -62,6 +64,7 @@ export function createMessages(services, {membership, announceChange, forget}) {
     text,
     fileUrl: extras?.attachment?.url ?? null,
     cardOf: extras?.card?.userId ?? null,
+    isNote: extras?.meeting ? 1 : 0,
     extras: extras ? JSON.stringify(extras) : null,
     createdAt: clock.iso(),
   });
@@ -99,8 +102,19 @@ export function createMessages(services, {membership, announceChange, forget}) {
     return message;
   }
 
+  /** A message that the caller has sent here before, if `clientId` names one. */
+  async function findSent(caller, {conversationId, clientId}) {
+    await membership(caller, conversationId);
+    const row = await messagesOf(db, conversationId)
+      .where('clientId', '=', clientId)
+      .where('senderId', '=', caller.userId)
+      .executeTakeFirst();
+    return row && shownMessage(row);
+  }
+
   return {
     close: writer.close,
+    findSent,
 
     /** Checks a message and gives its `draft`. Runs in the order in which a socket sent. */
     async prepare(caller, input) {
@@ -111,10 +125,11 @@ export function createMessages(services, {membership, announceChange, forget}) {
       await sent.spend(caller.userId);
       const member = await membership(caller, input.conversationId);
       const {conversation} = member;
-      const {eventId, userId, peerId} = conversation;
+      // One that arrived before the contact was removed is still acknowledged.
       if (
-        peerId &&
-        !(await services.cards.areContacts(eventId, userId, peerId))
+        conversation.peerId &&
+        !(await areContacts(conversation)) &&
+        !(await findSent(caller, input))
       ) {
         throw new Refusal('forbidden');
       }
@@ -142,20 +157,10 @@ export function createMessages(services, {membership, announceChange, forget}) {
       );
     },
 
-    /** A message that the caller has sent here before, if `clientId` names one. */
-    async findSent(caller, {conversationId, clientId}) {
-      await membership(caller, conversationId);
-      const row = await messagesOf(db, conversationId)
-        .where('clientId', '=', clientId)
-        .where('senderId', '=', caller.userId)
-        .executeTakeFirst();
-      return row && shownMessage(row);
-    },
-
     async typing(caller, conversationId, socket) {
       await typed.spend(caller.userId);
       const {conversation} = await membership(caller, conversationId);
-      if (!isBlocked(conversation)) {
+      if (await isOpen(conversation)) {
         const {userId, name} = caller;
         socket
           .to(conversation.rooms)

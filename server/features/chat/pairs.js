@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {invalidField} from '@exhibition/rules/errors';
 import {foldForSearch} from '@exhibition/rules/text';
 import {found} from '../../core/replies.js';
-import {isBlocked} from './sides.js';
+import {columnOf, isBlocked} from './sides.js';
 
 const keyOf = (oneId, otherId) => [oneId, otherId].sort().join(' ');
 
@@ -11,7 +11,7 @@ const searchTextOf = ({name, company = ''}) =>
   [name, company].map(foldForSearch).join(' ');
 
 export function createPairs(services) {
-  const {db, clock} = services;
+  const {db, clock, bus, jobs} = services;
 
   const find = (eventId, oneId, otherId) =>
     db
@@ -58,6 +58,54 @@ export function createPairs(services) {
       name: found(await services.stands.publishedStand(eventId, exhibitorId))
         .companyName,
     }));
+
+  async function rename(party, id, side, named) {
+    const [column, text] = [columnOf('searchText', side), searchTextOf(named)];
+    await db
+      .updateTable('conversations')
+      .set({[column]: text})
+      .where(eb => eb.and({[party]: id, eventId: named.eventId}))
+      .where(column, '!=', text)
+      .execute();
+  }
+
+  // A chat is searched by the names that its row shows now.
+  bus.subscribe('invitations:changed', ({eventId, userIds}) =>
+    jobs.inBackground('chat.names', async () => {
+      for (const [party, side] of [
+        ['userId', 'a'],
+        ['peerId', 'b'],
+      ]) {
+        const people = await db
+          .selectFrom('conversations as c')
+          .innerJoin('invitations as i', join =>
+            join
+              .onRef('i.userId', '=', `c.${party}`)
+              .onRef('i.eventId', '=', 'c.eventId'),
+          )
+          .select(['i.userId', 'i.eventId', 'i.name', 'i.company'])
+          .distinct()
+          .where(`c.${party}`, 'in', userIds)
+          .execute();
+        for (const person of people.filter(row => row.eventId === eventId)) {
+          await rename(party, person.userId, side, person);
+        }
+      }
+    }),
+  );
+  bus.subscribe('hall:changed', ({eventId, exhibitorId}) =>
+    jobs.inBackground('chat.names', async () => {
+      const stand =
+        exhibitorId &&
+        (await services.stands.publishedStand(eventId, exhibitorId));
+      if (stand) {
+        await rename('exhibitorId', exhibitorId, 'b', {
+          eventId,
+          name: stand.companyName,
+        });
+      }
+    }),
+  );
 
   return {
     withStand,

@@ -13,7 +13,7 @@ const open = (show, person, body) =>
 async function say(show, person, conversationId, text) {
   const socket = await show.socket(person);
   return socket
-    .request('message:send', {conversationId, clientId: randomUUID(), text})
+    .request('message:send', {conversationId, clientId: text, text})
     .finally(socket.close);
 }
 
@@ -40,6 +40,12 @@ test('two people chat in private, for as long as they are contacts', async () =>
   assert.equal((await say(show, colleague, id, 'Me too')).error, 'not_found');
 
   await ana.does('DELETE', `/contacts/${staff.id}`);
+  assert.equal((await say(show, ana, id, 'Hello')).message.seq, 1, 'a resend');
+  const socket = await show.socket(staff);
+  const {people} = await socket
+    .request('chat:watch', {conversationIds: [id]})
+    .finally(socket.close);
+  assert.deepEqual(people, {});
   assert.equal((await say(show, staff, id, 'Come back')).error, 'forbidden');
   assert.equal(
     (await staff.does('GET', `/conversations/${id}/messages`)).items.length,

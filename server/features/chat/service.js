@@ -1,8 +1,10 @@
+import {rooms} from '../../core/realtime.js';
 import {createAttachments} from './attachments.js';
 import {createConversations} from './conversations.js';
 import {createInbox} from './inbox.js';
 import {createMessages} from './messages.js';
 import {createPairs} from './pairs.js';
+import {createPeerPresence} from './peerPresence.js';
 import {createReports} from './reports.js';
 import {createTeam} from './team.js';
 import {scheduleUnreadNotices} from './unreadNotices.js';
@@ -21,10 +23,17 @@ export function createChat(services) {
     messages,
     reports,
     attachments: createAttachments(services, conversations, reports),
+    peerPresence: createPeerPresence(services, conversations),
     team: createTeam(services),
     close: messages.close,
     isBlocked: pairs.isBlocked,
     hasSentCard: inbox.hasSentCard,
+
+    /** Call after committing that these people are contacts no longer. */
+    parted: (eventId, userIds) =>
+      services.bus.publish('chat:parted', {
+        rooms: userIds.map(userId => rooms.user(eventId, userId)),
+      }),
 
     /**
      * Shows something that `caller` did, such as `{meeting}`, in the thread between a person

@@ -4,7 +4,7 @@ import {socketEvent} from '../../core/realtime.js';
 
 const conversationPayload = shape({conversationId: id().required()});
 
-export const chatSocketEvents = ({chat: {conversations, messages}}) => [
+export const chatSocketEvents = ({chat: {peerPresence, messages}}) => [
   socketEvent(
     'message:send',
     {
@@ -31,8 +31,8 @@ export const chatSocketEvents = ({chat: {conversations, messages}}) => [
         conversationIds: listOf(id(), CHAT_LIMITS.watched).required(),
       }),
       // In order, so that the last list sent is the one that holds.
-      prepare: ({caller, payload, socket}) =>
-        conversations.watch(caller, payload.conversationIds, socket),
+      prepare: ({payload, socket}) =>
+        peerPresence.watch(socket, payload.conversationIds),
     },
     ({prepared}) => prepared,
   ),

@@ -7,14 +7,24 @@ const keyOf = ({senderId, clientId}) => `${senderId} ${clientId}`;
 
 async function saveHeads(trx, conversations) {
   const rows = conversations.map(
-    ({id, lastSeqA, lastSeqB, assigneeId, lastMessageAt}) =>
-      sql`(${id}, ${lastSeqA}, ${lastSeqB}, ${assigneeId}, ${lastMessageAt})`,
+    ({
+      id,
+      lastSeqA,
+      lastSeqB,
+      wordsSeqA,
+      wordsSeqB,
+      assigneeId,
+      lastMessageAt,
+    }) =>
+      sql`(${id}, ${lastSeqA}, ${lastSeqB}, ${wordsSeqA}, ${wordsSeqB}, ${assigneeId}, ${lastMessageAt})`,
   );
   await sql`
-    with head (id, a, b, assignee, at) as (values ${sql.join(rows)})
+    with head (id, a, b, words_a, words_b, assignee, at) as (values ${sql.join(rows)})
     update conversations set
       "lastSeqA" = cast(head.a as integer),
       "lastSeqB" = cast(head.b as integer),
+      "wordsSeqA" = cast(head.words_a as integer),
+      "wordsSeqB" = cast(head.words_b as integer),
       "assigneeId" = head.assignee,
       "lastMessageAt" = head.at,
       "noticesOwedSince" = coalesce("noticesOwedSince", head.at)
@@ -58,12 +68,16 @@ export async function storeMessages(trx, drafts) {
     }
     const row = {...draft, seq: lastSeqOf(conversation) + 1};
     const claimed = Boolean(
+      !draft.isNote &&
       draft.side === 'b' &&
       conversation.exhibitorId &&
       !conversation.assigneeId,
     );
     conversation[columnOf('lastSeq', draft.side)] = row.seq;
     conversation.lastMessageAt = draft.createdAt;
+    if (!draft.isNote) {
+      conversation[columnOf('wordsSeq', draft.side)] = row.seq;
+    }
     if (claimed) {
       conversation.assigneeId = draft.senderId;
     }

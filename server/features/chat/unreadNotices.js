@@ -25,7 +25,7 @@ export function scheduleUnreadNotices(services) {
     const conversations = await lockRows(trx, 'conversations', ids, 'lastSeqA');
     const owed = conversations.flatMap(conversation =>
       ['a', 'b'].flatMap(side => {
-        const seq = conversation[columnOf('lastSeq', otherSide(side))];
+        const seq = conversation[columnOf('wordsSeq', otherSide(side))];
         const known = Math.max(
           ...['readSeq', 'noticedSeq'].map(
             name => conversation[columnOf(name, side)],
@@ -43,17 +43,13 @@ export function scheduleUnreadNotices(services) {
       .updateTable('conversations')
       .set(eb => ({
         noticesOwedSince: null,
-        noticedSeqA: eb.ref('lastSeqB'),
-        noticedSeqB: eb.ref('lastSeqA'),
+        noticedSeqA: eb.ref('wordsSeqB'),
+        noticedSeqB: eb.ref('wordsSeqA'),
       }))
       .where('id', 'in', ids)
       .execute();
 
-    // A meeting sends notices of its own, which say more.
-    const unnoticed = owed.filter(
-      ({conversation, seq}) => !messageAt(conversation.id, seq).meeting,
-    );
-    const notices = unnoticed.map(({conversation, side, seq}) => {
+    const notices = owed.map(({conversation, side, seq}) => {
       const {id, eventId, assigneeId} = conversation;
       const message = messageAt(id, seq);
       return {

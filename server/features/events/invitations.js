@@ -20,7 +20,7 @@ const keepsStand = ({existing, company}) =>
   existing?.exhibitorId && nameKey(existing.company) === nameKey(company);
 
 export function createInvitations(services) {
-  const {db, clock, access, sessions} = services;
+  const {db, clock, access, sessions, mail} = services;
   const list = createInvitationList(services);
 
   const ofEvent = (trx, eventId) =>
@@ -138,6 +138,7 @@ export function createInvitations(services) {
     if (await findOne(trx, caller.eventId, 'email', plan.email)) {
       throw new Refusal('duplicate_request');
     }
+    await mail.cancel(trx, plan.existing.mailId);
     const [account] = await accountsFor(trx, caller, [plan]);
     plan.alsoSet = {
       ...account,
@@ -246,6 +247,7 @@ export function createInvitations(services) {
           .set({status: 'revoked', version: invitation.version + 1})
           .where('id', '=', id)
           .execute();
+        await mail.cancel(trx, invitation.mailId);
         changed.userIds.push(invitation.userId);
       }),
   };

@@ -5,6 +5,7 @@ import {inBatches} from '../../core/database.js';
 import {mailTexts} from '../../core/mail/texts.js';
 
 const MAX_LINES = 10;
+const LOOK_AGAIN = 15 * MINUTE;
 
 function digestLetter({reader, event, notices, publicUrl}) {
   const {language, zone, to} = reader;
@@ -57,7 +58,7 @@ export function scheduleDigests(services, settingsOf) {
         .where('mailedAt', '>', clock.iso(-DAY))
         .executeTakeFirst();
       if (wasMailedLately) {
-        await pending.set({mailDueAt: clock.iso(DAY)}).execute();
+        await pending.set({mailDueAt: clock.iso(LOOK_AGAIN)}).execute();
         return;
       }
       const notices = (
