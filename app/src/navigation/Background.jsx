@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {SECOND} from '@exhibition/rules/time';
 import Slot from '../components/Slot';
 import {tabs} from './areas';
+import {preloadScreen} from './lazyScreen';
 
 // Long enough for the first screen's own data and pictures to go first.
 const PRELOAD_DELAY = 2 * SECOND;
@@ -11,7 +12,9 @@ export default function Background({screens}) {
   // A browser must have the other screens' code before its connection drops.
   useEffect(() => {
     const preload = () =>
-      Promise.allSettled([...tabs, ...screens].map(({load}) => load()));
+      Promise.allSettled(
+        [...tabs, ...screens].map(({load}) => preloadScreen(load)),
+      );
     const timer = setTimeout(preload, PRELOAD_DELAY);
     return () => clearTimeout(timer);
   }, [screens]);

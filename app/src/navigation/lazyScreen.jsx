@@ -1,4 +1,4 @@
-import {Component, Suspense, lazy} from 'react';
+import {Component, Suspense, lazy, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 import EmptyState from '../components/ui/EmptyState';
@@ -32,18 +32,28 @@ class Boundary extends Component {
 }
 
 const screens = new Map();
+const loaded = new Map();
+
+/** Fetches a screen's code. Once it is here, the screen opens without React's pause for a fallback. */
+export async function preloadScreen(load) {
+  loaded.set(load, (await load()).default);
+}
 
 /** The component for `load`, an `import()`. If it fails, the rest of the app goes on. */
 export function lazyScreen(load) {
   if (!screens.has(load)) {
-    const Loaded = lazy(load);
-    screens.set(load, props => (
-      <Boundary>
-        <Suspense fallback={<Waiting />}>
-          <Loaded {...props} />
-        </Suspense>
-      </Boundary>
-    ));
+    const Lazy = lazy(load);
+    screens.set(load, function LazyScreen(props) {
+      // Chosen once, since changing the component would reset the screen.
+      const [Content] = useState(() => loaded.get(load) ?? Lazy);
+      return (
+        <Boundary>
+          <Suspense fallback={<Waiting />}>
+            <Content {...props} />
+          </Suspense>
+        </Boundary>
+      );
+    });
   }
   return screens.get(load);
 }

@@ -1,4 +1,5 @@
 // The one HTTP client. Every failure leaves it as described in failures.js.
+/* global TextDecoder -- Expo provides it on Hermes */
 import axios from 'axios';
 import axiosRetry from 'axios-retry';
 import {SECOND} from '@exhibition/rules/time';
@@ -25,7 +26,8 @@ const isUnanswered = error =>
 /** A refused download arrives in the form that the download asked for. */
 async function bodyOf({data}) {
   try {
-    const text = data?.text ? await data.text() : data;
+    const decoded = data?.byteLength ? new TextDecoder().decode(data) : data;
+    const text = decoded?.text ? await decoded.text() : decoded;
     return typeof text === 'string' ? JSON.parse(text) : text;
   } catch {
     return undefined;

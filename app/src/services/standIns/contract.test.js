@@ -88,7 +88,7 @@ describe.each([
     const {items} = (await http.get('/events')).data;
     expect(items).toMatchObject([{id: cast.eventId, role: 'visitor'}]);
     expect(Object.keys(items[0]).sort().join(' ')).toBe(
-      'endsAt exhibitorId hallLayout id isSample languages locked name opensAt role startsAt status timezone version',
+      'endsAt exhibitorId hallLayout id isSample languages locked meetingMinutes name opensAt role startsAt status timezone version',
     );
   });
 
