@@ -5,6 +5,20 @@ import net from 'node:net';
 export const ACKNOWLEDGEMENT = '[{"message":';
 export const NEW_MESSAGE = '["message:new"';
 
+// A WebSocket text frame whose length follows in two bytes, as every message's does.
+const FRAME_START = Buffer.from([0x81, 126]);
+
+/** `chunk` less one whole frame of `kind`, if it has one. A handshake may share the chunk. */
+function withoutFrame(chunk, kind) {
+  const found = chunk.indexOf(kind);
+  const start = found < 0 ? -1 : chunk.lastIndexOf(FRAME_START, found);
+  const end = start < 0 ? Infinity : start + 4 + chunk.readUInt16BE(start + 2);
+  return (
+    end <= chunk.length &&
+    Buffer.concat([chunk.subarray(0, start), chunk.subarray(end)])
+  );
+}
+
 /** A bad loopback connection to the server at `target`. `losses` counts what it swallowed. */
 export async function startLink(target) {
   const {hostname, port} = new URL(target);
@@ -22,13 +36,16 @@ export async function startLink(target) {
     [near, far].forEach(wire => wire.on('error', end).on('close', end));
     near.pipe(far);
     far.on('data', chunk => {
-      const kind = [...doomed].find(each => chunk.includes(each));
-      if (kind) {
-        doomed.delete(kind);
-        link.losses += 1;
-      } else {
-        near.write(chunk);
+      let passed = chunk;
+      for (const kind of doomed) {
+        const rest = withoutFrame(passed, kind);
+        if (rest) {
+          passed = rest;
+          doomed.delete(kind);
+          link.losses += 1;
+        }
       }
+      near.write(passed);
     });
     if (isCut) {
       end();
