@@ -17,7 +17,6 @@ import {deviceZone} from '../../platform/locale';
 import {readMoment} from './parts/MomentField';
 
 const world = withServer();
-beforeEach(() => tray.scheduled.clear());
 
 const at = hour => toIso(Math.ceil(Date.now() / DAY + 1) * DAY + hour * HOUR);
 
@@ -139,9 +138,11 @@ test('the reminder follows the meeting, which can be exported and read offline',
   const {staff, visitor, request, answer} = await setUp();
   const meeting = await request([at(10)]);
   const minutesBefore = slot =>
-    [...tray.scheduled.values()].map(({trigger}) =>
-      Math.round((Date.parse(slot) - trigger.timestamp) / MINUTE),
-    );
+    [...tray.scheduled.values()]
+      .filter(({data}) => data.path.includes(meeting.eventId))
+      .map(({trigger}) =>
+        Math.round((Date.parse(slot) - trigger.timestamp) / MINUTE),
+      );
   await enterAs(visitor);
   await chooseFromMenu('Meetings');
   await see('Waiting · 1');
@@ -160,7 +161,7 @@ test('the reminder follows the meeting, which can be exported and read offline',
   );
 
   await answer(staff, meeting, 'cancel');
-  await waitFor(() => expect(tray.scheduled.size).toBe(0));
+  await waitFor(() => expect(minutesBefore(at(14))).toEqual([]));
   await see('Cancelled');
   await quitApp();
   await world.goOffline();
