@@ -26,8 +26,6 @@ jest.mock('react-native-localize', () => ({
   getTimeZone: () => mockDevice.zone,
 }));
 
-jest.mock('react-native-linear-gradient', () => 'LinearGradient');
-
 jest.mock('expo-image', () => {
   const {createElement} = require('react');
   const Image = props => createElement('Image', props);

@@ -52,7 +52,10 @@ export default function FormActions({actions, isUploading, hasConflicts}) {
             busy={isSubmitting && pressed === action.label}
             disabled={!isOnline || isUploading || hasConflicts}
             onPress={() => send(action)}
-            style={isWide ? styles.natural : styles.sharing}
+            style={[
+              isWide ? styles.natural : styles.sharing,
+              action.variant && styles.yielding,
+            ]}
           />
         ))}
       </View>
@@ -63,5 +66,7 @@ export default function FormActions({actions, isUploading, hasConflicts}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', justifyContent: 'flex-end', gap: space.md},
   natural: {minWidth: 180},
-  sharing: {flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md},
+  sharing: {flexGrow: 1, paddingHorizontal: space.md},
+  // The main action keeps its label on one line.
+  yielding: {flexShrink: 1},
 });
