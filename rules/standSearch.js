@@ -49,19 +49,20 @@ export function searchStands(
   const terms = searchTerms(query);
   const start = terms.join('');
   const alsoMatching = new Set(serverMatches);
-  const tests = [
-    ({name}) => name.startsWith(start),
-    ({name}) => hasAll(name, terms),
-    ({text}) => hasAll(text, terms),
-    ({stand}) => alsoMatching.has(stand.id),
-  ];
-  const groups = tests.map(() => []);
-  for (const entry of index) {
-    if (!category || entry.stand.category === category) {
-      groups[tests.findIndex(matches => matches(entry))]?.push(entry.stand);
+  const [starting, named, described, others] = [[], [], [], []];
+  for (const {stand, name, text} of index) {
+    if (category && stand.category !== category) {
+      continue;
+    }
+    // The text holds the name, so most stands are settled by this one test.
+    if (hasAll(text, terms)) {
+      const inName = name.startsWith(start) ? starting : named;
+      (hasAll(name, terms) ? inName : described).push(stand);
+    } else if (alsoMatching.has(stand.id)) {
+      others.push(stand);
     }
   }
-  return groups.flat();
+  return starting.concat(named, described, others);
 }
 
 /** Other stands to see: those of the same category first, and the nearest first. */

@@ -7,7 +7,7 @@ import Text from './Text';
 // Arabic letters would join into a word, and one Japanese or Korean character fills the disc.
 const ONE_IS_ENOUGH = /^[\u0600-\u06ff\u3040-\ud7af]/;
 
-function initialsOf(name) {
+export function initialsOf(name) {
   const words = name.split(/\s+/).filter(word => /^[^!-/:-@]/.test(word));
   return words
     .slice(0, ONE_IS_ENOUGH.test(words[0]) ? 1 : 2)

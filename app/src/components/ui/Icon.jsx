@@ -1,8 +1,9 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {colors, sizes} from '../../theme';
 
 /** An icon is decoration: the control or text beside it does the speaking. */
-export default function Icon({
+export default memo(function Icon({
   icon: Drawing,
   size = sizes.smallIcon,
   color = colors.primary,
@@ -14,4 +15,4 @@ export default function Icon({
       <Drawing size={size} color={color} {...props} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
@@ -8,6 +8,19 @@ import {frameStyles} from './Field';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Input from './Input';
+
+// Kept apart, so that a key press does not draw it again.
+const ClearButton = memo(function ClearButton({onNavy, onChangeText}) {
+  const {t} = useTranslation();
+  return (
+    <IconButton
+      icon={XMarkIcon}
+      variant={onNavy ? 'onNavy' : 'plain'}
+      label={t('common.ui.clearSearch')}
+      onPress={() => onChangeText('')}
+    />
+  );
+});
 
 export default function SearchBox({
   label,
@@ -46,12 +59,7 @@ export default function SearchBox({
         {...props}
       />
       {Boolean(value) && (
-        <IconButton
-          icon={XMarkIcon}
-          variant={onNavy ? 'onNavy' : 'plain'}
-          label={t('common.ui.clearSearch')}
-          onPress={() => onChangeText('')}
-        />
+        <ClearButton onNavy={onNavy} onChangeText={onChangeText} />
       )}
     </View>
   );

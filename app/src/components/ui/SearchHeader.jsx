@@ -11,12 +11,13 @@ export default function SearchHeader({
   end,
   title,
   search,
+  Search = SearchBox,
   style,
   children,
 }) {
   const isWide = useWide();
   const searchBox = search && (
-    <SearchBox onNavy style={isWide && styles.search} {...search} />
+    <Search onNavy style={isWide && styles.search} {...search} />
   );
   const heading = Boolean(title) && (
     <Text

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import BuildingStorefrontIcon from 'react-native-heroicons/outline/BuildingStorefrontIcon';
@@ -9,6 +8,7 @@ import Screen from '../../components/ui/Screen';
 import {space} from '../../theme';
 import MyStandPrompt from './editor/MyStandPrompt';
 import Listing from './hall/Listing';
+import {SearchText, SearchTextBox} from './hall/SearchText';
 import useHall from './useHall';
 import useWays from './useWays';
 
@@ -16,38 +16,31 @@ export default function Hall() {
   const {t} = useTranslation();
   const ways = useWays();
   const {query, categoryNames} = useHall();
-  const [text, setText] = useState('');
   const search = {
     label: t('stands.hall.search'),
-    value: text,
-    onChangeText: setText,
     maxLength: QUERY_LENGTH,
   };
   return (
-    <Screen
-      scroll={false}
-      background="surface"
-      header={<TabHeader search={search} />}>
-      <MyStandPrompt style={styles.prompt} />
-      <QueryState
-        query={query}
-        skeleton="cards"
-        empty={{
-          icon: BuildingStorefrontIcon,
-          title: t('stands.hall.empty'),
-          hint: t('stands.hall.emptyHint'),
-        }}>
-        {hall => (
-          <Listing
-            hall={hall}
-            categoryNames={categoryNames}
-            text={text}
-            onClearText={() => setText('')}
-            ways={ways}
-          />
-        )}
-      </QueryState>
-    </Screen>
+    <SearchText>
+      <Screen
+        scroll={false}
+        background="surface"
+        header={<TabHeader search={search} Search={SearchTextBox} />}>
+        <MyStandPrompt style={styles.prompt} />
+        <QueryState
+          query={query}
+          skeleton="cards"
+          empty={{
+            icon: BuildingStorefrontIcon,
+            title: t('stands.hall.empty'),
+            hint: t('stands.hall.emptyHint'),
+          }}>
+          {hall => (
+            <Listing hall={hall} categoryNames={categoryNames} ways={ways} />
+          )}
+        </QueryState>
+      </Screen>
+    </SearchText>
   );
 }
 

@@ -1,32 +1,15 @@
-import {useEffect, useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useMemo, useState} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
 import {indexStands} from '@exhibition/rules/standSearch';
 import {colors} from '../../../theme';
 import Browse from './Browse';
 import {NO_FILTERS} from './filters';
 import Results from './Results';
+import {useSearchText} from './SearchText';
 import useFilteredStands from './useFilteredStands';
 
-const TYPING_PAUSE = 250;
-
-/** What `text` was when the typing last paused. */
-function useAtPause(text) {
-  const [paused, setPaused] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setPaused(text), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return paused;
-}
-
-/** The hall's stands: cards to browse, or what `text` finds. The filters apply to both. */
-export default function Listing({
-  hall,
-  categoryNames,
-  text,
-  onClearText,
-  ways,
-}) {
+/** The hall's stands: cards to browse, or what the search finds. The filters apply to both. */
+export default function Listing({hall, categoryNames, ways}) {
   const [chosen, setChosen] = useState(NO_FILTERS);
   // An organiser can delete the category that is chosen.
   const filters = useMemo(
@@ -40,37 +23,40 @@ export default function Listing({
     [stands, hall.categories],
   );
   const shared = {categoryNames, filters, onFilter: setChosen, ways};
-  const query = text.trim();
-  const pausedQuery = useAtPause(query);
+  return (
+    <Layers
+      browse={<Browse hall={hall} stands={stands} {...shared} />}
+      results={<Results index={index} {...shared} />}
+    />
+  );
+}
 
-  function clear() {
-    setChosen(NO_FILTERS);
-    onClearText();
-  }
-
+/** Both lists stay mounted and laid out, so the first key is quick and the cards keep their place. */
+function Layers({browse, results}) {
+  const [isSearching] = useSearchText(text => text.trim() !== '');
   return (
     <View style={styles.fill}>
-      {/* Covered at once, but hidden only at a pause: the first key press has no time for that. */}
-      <View style={query && pausedQuery ? styles.hidden : styles.fill}>
-        <Browse hall={hall} stands={stands} {...shared} />
+      <View
+        aria-hidden={isSearching}
+        style={[styles.fill, isSearching && styles.covered]}>
+        {browse}
       </View>
-      {Boolean(query) && (
-        <View style={[StyleSheet.absoluteFill, styles.cover]}>
-          <Results
-            text={query}
-            isTyping={query !== pausedQuery}
-            index={index}
-            onClear={clear}
-            {...shared}
-          />
-        </View>
-      )}
+      <View
+        aria-hidden={!isSearching}
+        style={[
+          StyleSheet.absoluteFill,
+          isSearching ? styles.cover : styles.behind,
+        ]}>
+        {results}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  hidden: {display: 'none'},
+  // A browser then neither paints the cards nor tabs through them.
+  covered: Platform.select({web: {contentVisibility: 'hidden'}, default: {}}),
   cover: {backgroundColor: colors.surface},
+  behind: {zIndex: -1, pointerEvents: 'none'},
 });

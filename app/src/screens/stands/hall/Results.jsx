@@ -1,107 +1,35 @@
-import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
-import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
-import {searchStands} from '@exhibition/rules/standSearch';
-import EmptyState from '../../../components/ui/EmptyState';
+import {memo, useMemo} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
 import {useColumnStyle} from '../../../components/ui/screenWidth';
-import Text from '../../../components/ui/Text';
 import useBottomInset from '../../../hooks/useBottomInset';
 import useWide from '../../../hooks/useWide';
 import {space} from '../../../theme';
-import ProductTile from '../parts/ProductTile';
-import Shelf from '../parts/Shelf';
-import StandRow from '../parts/StandRow';
-import FilterChips from './FilterChips';
-import useServerMatches from './useServerMatches';
+import BestResults, {BestResultsContext} from './BestResults';
+import {NO_FILTERS} from './filters';
+import ResultRow from './ResultRow';
+import {useSearchText} from './SearchText';
+import useMatches from './useMatches';
 
 // Only these are drawn while typing, so that a key press is answered at once.
 const FIRST_ROWS = {narrow: 4, wide: 6};
 
-// Refilling a row costs far less than making another.
-const byPlace = (_stand, place) => String(place);
-
-// Products arrive later, and must not move the best stands from under a thumb.
-const ROWS_BEFORE_PRODUCTS = 3;
-
-/** Compact rows, so that several fit above the keyboard. `index` is of the filtered stands. */
-export default function Results({
-  text,
-  isTyping,
-  index,
-  categoryNames,
-  filters,
-  onFilter,
-  onClear,
-  ways,
-}) {
-  const {t} = useTranslation();
-  const firstRows = useWide() ? FIRST_ROWS.wide : FIRST_ROWS.narrow;
+/** The stands after the best, which are in its header. A key press does not draw it again. */
+const List = memo(function List({stands, categoryNames, ways}) {
   const column = useColumnStyle();
   const bottomInset = useBottomInset();
-  const {matches, isWaiting, hasFailed} = useServerMatches(text, isTyping);
-
-  const stands = useMemo(
-    () =>
-      searchStands(index, {query: text, serverMatches: matches.exhibitorIds}),
-    [index, text, matches],
-  );
-  const products = matches.products.filter(product =>
-    stands.some(({id}) => id === product.exhibitorId),
-  );
-
-  const shelfAfter = Math.min(ROWS_BEFORE_PRODUCTS, stands.length) - 1;
-  const shelf = products.length > 0 && (
-    <Shelf title={t('stands.stand.products')}>
-      {products.map(product => (
-        <ProductTile
-          key={product.id}
-          product={product}
-          onOpen={ways.toProduct}
-          style={styles.tile}
-        />
-      ))}
-    </Shelf>
-  );
-  const header = (
-    <View style={styles.header}>
-      <FilterChips
-        count={stands.length}
-        filters={filters}
-        categoryNames={categoryNames}
-        onChange={onFilter}
-      />
-      {hasFailed && <Text color="muted">{t('stands.hall.namesOnly')}</Text>}
-    </View>
-  );
-  const nothing = isWaiting ? (
-    <Text color="muted">{t('stands.hall.searching')}</Text>
-  ) : (
-    <EmptyState
-      icon={MagnifyingGlassIcon}
-      title={t('common.ui.noMatches')}
-      hint={t('common.ui.noMatchesHint')}
-      action={{label: t('stands.hall.showAll'), onPress: onClear}}
-    />
-  );
   return (
     <FlatList
-      data={isTyping ? stands.slice(0, firstRows) : stands}
-      keyExtractor={byPlace}
-      renderItem={({item, index: place}) => (
-        <View style={styles.item}>
-          <StandRow
-            stand={item}
-            categoryName={categoryNames.get(item.category)}
-            onOpen={ways.toStand}
-          />
-          {place === shelfAfter && shelf}
-        </View>
+      data={stands}
+      renderItem={({item}) => (
+        <ResultRow
+          stand={item}
+          categoryName={categoryNames.get(item.category)}
+          onOpen={ways.toStand}
+        />
       )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={nothing}
-      initialNumToRender={firstRows}
-      maxToRenderPerBatch={firstRows}
+      ListHeaderComponent={BestResults}
+      ListHeaderComponentStyle={[styles.header, !stands && styles.alone]}
+      initialNumToRender={FIRST_ROWS.narrow}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -112,11 +40,49 @@ export default function Results({
       ]}
     />
   );
+});
+
+/** Compact rows, so that several fit above the keyboard. `index` is of the filtered stands. */
+export default function Results({
+  index,
+  categoryNames,
+  filters,
+  onFilter,
+  ways,
+}) {
+  const [query, setText] = useSearchText(text => text.trim());
+  const firstRows = useWide() ? FIRST_ROWS.wide : FIRST_ROWS.narrow;
+  const {stands, isTyping, ...matches} = useMatches(index, query);
+  const rest = useMemo(
+    () =>
+      !isTyping && stands.length > firstRows ? stands.slice(firstRows) : null,
+    [isTyping, stands, firstRows],
+  );
+
+  function onClear() {
+    onFilter(NO_FILTERS);
+    setText('');
+  }
+
+  const best = {
+    ...matches,
+    stands: stands.slice(0, firstRows),
+    count: stands.length,
+    categoryNames,
+    filters,
+    onFilter,
+    onClear,
+    ways,
+  };
+  return (
+    <BestResultsContext value={query ? best : null}>
+      <List stands={rest} categoryNames={categoryNames} ways={ways} />
+    </BestResultsContext>
+  );
 }
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1, gap: space.sm, padding: space.lg},
   header: {gap: space.sm},
-  item: {gap: space.lg},
-  tile: {width: 140},
+  alone: {flexGrow: 1},
 });

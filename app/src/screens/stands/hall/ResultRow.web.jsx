@@ -1,0 +1,136 @@
+// StandRow in plain elements, which a browser draws in a fraction of the time. Keep the two alike.
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {initialsOf} from '../../../components/ui/Avatar';
+import {textStyle} from '../../../components/ui/textStyle';
+import {colors, radii, space} from '../../../theme';
+import useStandSummary from '../parts/useStandSummary';
+
+const LOGO_SIZE = 50;
+
+function Words({text, variant, weight, style}) {
+  const font = textStyle(text, variant, weight);
+  return (
+    <span
+      dir="auto"
+      style={{...font, lineHeight: `${font.lineHeight}px`, ...style}}>
+      {text}
+    </span>
+  );
+}
+
+function OnlineDot() {
+  const {t} = useTranslation();
+  return (
+    <span role="img" aria-label={t('common.ui.online')} style={styles.dot} />
+  );
+}
+
+export default memo(function ResultRow({stand, categoryName, onOpen}) {
+  const {logo, detail, isStaffed} = useStandSummary(stand, categoryName);
+  const [failedLogo, setFailedLogo] = useState(null);
+  const [isPressed, setPressed] = useState(false);
+  return (
+    <button
+      type="button"
+      data-tappable
+      onClick={() => onOpen(stand.id)}
+      onPointerDown={() => setPressed(true)}
+      onPointerUp={() => setPressed(false)}
+      onPointerLeave={() => setPressed(false)}
+      style={isPressed ? {...styles.row, ...styles.pressed} : styles.row}>
+      {logo && logo !== failedLogo ? (
+        <img
+          src={logo}
+          alt=""
+          loading="lazy"
+          decoding="async"
+          draggable={false}
+          onError={() => setFailedLogo(logo)}
+          style={styles.logo}
+        />
+      ) : (
+        <span aria-hidden style={{...styles.logo, ...styles.disc}}>
+          <Words
+            text={initialsOf(stand.companyName)}
+            variant="body"
+            weight={700}
+            style={styles.initials}
+          />
+        </span>
+      )}
+      {isStaffed && <OnlineDot />}
+      <span style={styles.words}>
+        <Words
+          text={stand.companyName}
+          variant="rowTitle"
+          style={styles.title}
+        />
+        <Words
+          text={detail}
+          variant="pill"
+          weight={400}
+          style={styles.detail}
+        />
+      </span>
+    </button>
+  );
+});
+
+const styles = {
+  row: {
+    position: 'relative',
+    display: 'flex',
+    alignItems: 'center',
+    gap: space.md,
+    margin: 0,
+    padding: space.md,
+    border: `1px solid ${colors.border}`,
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+    textAlign: 'start',
+    cursor: 'pointer',
+  },
+  pressed: {backgroundColor: colors.pressed},
+  logo: {
+    flex: 'none',
+    width: LOGO_SIZE,
+    height: LOGO_SIZE,
+    borderRadius: radii.pill,
+    objectFit: 'cover',
+    boxShadow: `0 0 0 1px ${colors.chip}`,
+  },
+  disc: {
+    display: 'grid',
+    placeItems: 'center',
+    backgroundColor: colors.primary,
+  },
+  initials: {fontSize: 18, color: colors.onPrimary},
+  dot: {
+    position: 'absolute',
+    top: 'calc(50% + 11px)',
+    insetInlineStart: space.md + LOGO_SIZE - 14,
+    width: 10,
+    height: 10,
+    border: `2px solid ${colors.surface}`,
+    borderRadius: radii.pill,
+    backgroundColor: colors.online,
+  },
+  words: {flex: 1, minWidth: 0},
+  title: {
+    display: '-webkit-box',
+    WebkitBoxOrient: 'vertical',
+    WebkitLineClamp: 2,
+    overflow: 'hidden',
+    overflowWrap: 'break-word',
+    color: colors.text,
+  },
+  detail: {
+    display: 'block',
+    marginTop: 2,
+    overflow: 'hidden',
+    textOverflow: 'ellipsis',
+    whiteSpace: 'nowrap',
+    color: colors.muted,
+  },
+};
