@@ -4,13 +4,13 @@ import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import useTime from '../hooks/useTime';
 import DayPicker from '../platform/DayPicker';
-import {colors, radii, sizes, space} from '../theme';
+import {radii, space} from '../theme';
 import Field, {frameStyles} from './ui/Field';
 import Icon from './ui/Icon';
 import IconButton from './ui/IconButton';
 import Tappable from './ui/Tappable';
 import Text from './ui/Text';
-import {textStyle} from './ui/textStyle';
+import {BROWSER_INPUT} from './ui/browserInput';
 
 /** An optional calendar date such as `2027-05-18`, which no time zone shifts. */
 export default function DayField({label, value, error, hint, onChange}) {
@@ -50,18 +50,6 @@ export default function DayField({label, value, error, hint, onChange}) {
     </Field>
   );
 }
-
-const BROWSER_INPUT = {
-  ...textStyle('', 'input'),
-  boxSizing: 'border-box',
-  minHeight: sizes.field,
-  paddingInline: space.md,
-  border: `1px solid ${colors.outline}`,
-  borderRadius: radii.input,
-  background: colors.page,
-  color: colors.text,
-  lineHeight: 'normal',
-};
 
 const styles = StyleSheet.create({
   button: {

@@ -44,7 +44,7 @@ export default function StandView({stand, preview}) {
           </View>
           <View style={[styles.stack, isSpread && styles.aside]}>
             <Documents documents={stand.documents} />
-            {!preview && <Team present={present} />}
+            {!preview && <Team stand={stand} present={present} />}
           </View>
         </View>
         {!preview && <Related stand={stand} onOpen={ways.toStand} />}

@@ -18,9 +18,9 @@ import CardDetails from '../parts/CardDetails';
 import CardFace from '../parts/CardFace';
 import Columns from '../parts/Columns';
 import LinkCard from '../parts/LinkCard';
-import Page from '../parts/Page';
+import StackPage from '../../../components/StackPage';
 import SaveCardButton from '../parts/SaveCardButton';
-import useAttempt from '../useAttempt';
+import useAttempt from '../../../hooks/useAttempt';
 import Note from './Note';
 import useContacts from './useContacts';
 
@@ -102,7 +102,7 @@ export default function Contact({navigation, route: {params}}) {
   }
 
   return (
-    <Page
+    <StackPage
       title={t('cards.contact.title')}
       subtitle={
         contact &&
@@ -111,6 +111,6 @@ export default function Contact({navigation, route: {params}}) {
       offlineMessage={t('cards.offline')}
       width={contact ? 'wide' : 'form'}>
       {renderBody()}
-    </Page>
+    </StackPage>
   );
 }

@@ -10,9 +10,9 @@ import {
   useDirectoryInfiniteQuery,
   useOwnCardQuery,
 } from '../../../store/cards';
-import Page from '../parts/Page';
+import StackPage from '../../../components/StackPage';
 import PagedPeople from '../parts/PagedPeople';
-import useAttempt from '../useAttempt';
+import useAttempt from '../../../hooks/useAttempt';
 import useSearch from '../useSearch';
 import ListedPerson from './ListedPerson';
 import ListHeading from './ListHeading';
@@ -55,7 +55,7 @@ export default function Directory() {
       };
 
   return (
-    <Page
+    <StackPage
       title={t('cards.directory.title')}
       search={<SearchBox onNavy label={t('cards.directory.search')} {...box} />}
       notice={<NotLiveBanner />}
@@ -67,6 +67,6 @@ export default function Directory() {
         header={header}
         empty={empty}
       />
-    </Page>
+    </StackPage>
   );
 }

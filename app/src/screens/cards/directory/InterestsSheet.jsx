@@ -7,7 +7,7 @@ import Sheet from '../../../components/ui/Sheet';
 import Text from '../../../components/ui/Text';
 import useCurrentEvent from '../../../hooks/useCurrentEvent';
 import {useChangeCardMutation} from '../../../store/cards';
-import useAttempt from '../useAttempt';
+import useAttempt from '../../../hooks/useAttempt';
 
 /** `names` maps each category's id to its name. */
 export default function InterestsSheet({names, picked, onClose}) {

@@ -7,7 +7,7 @@ import CardActions from '../parts/CardActions';
 import CardDetails from '../parts/CardDetails';
 import CardFace from '../parts/CardFace';
 import Columns from '../parts/Columns';
-import Page from '../parts/Page';
+import StackPage from '../../../components/StackPage';
 import LeadFacts from './LeadFacts';
 import LeadForm from './LeadForm';
 import StaffOnly from './StaffOnly';
@@ -25,7 +25,7 @@ function LeadPage({stand, userId}) {
   );
 
   return (
-    <Page title={t('cards.lead.title')}>
+    <StackPage title={t('cards.lead.title')}>
       {query.error?.error === 'not_found' ? (
         <EmptyState
           icon={IdentificationIcon}
@@ -46,7 +46,7 @@ function LeadPage({stand, userId}) {
           )}
         </QueryState>
       )}
-    </Page>
+    </StackPage>
   );
 }
 

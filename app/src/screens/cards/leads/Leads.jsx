@@ -9,7 +9,7 @@ import IconButton from '../../../components/ui/IconButton';
 import SearchBox from '../../../components/ui/SearchBox';
 import {leadsPath, useLeadsInfiniteQuery} from '../../../store/cardsLeads';
 import ExportSheet from '../parts/ExportSheet';
-import Page from '../parts/Page';
+import StackPage from '../../../components/StackPage';
 import PagedPeople from '../parts/PagedPeople';
 import useSearch from '../useSearch';
 import LeadFilters from './LeadFilters';
@@ -65,7 +65,7 @@ function LeadList({stand}) {
       };
 
   return (
-    <Page
+    <StackPage
       title={t('cards.leads.title')}
       subtitle={count > 0 && t('cards.leads.count', {count})}
       actions={actions}
@@ -102,7 +102,7 @@ function LeadList({stand}) {
         params={filter}
         name="leads"
       />
-    </Page>
+    </StackPage>
   );
 }
 

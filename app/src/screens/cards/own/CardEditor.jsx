@@ -12,7 +12,7 @@ import UploadField from '../../../components/UploadField';
 import useCurrentEvent from '../../../hooks/useCurrentEvent';
 import useLeaveGuard from '../../../hooks/useLeaveGuard';
 import {useChangeCardMutation, useOwnCardQuery} from '../../../store/cards';
-import Page from '../parts/Page';
+import StackPage from '../../../components/StackPage';
 
 const FIELDS = {
   name: {autoComplete: 'name'},
@@ -66,7 +66,7 @@ export default function CardEditor({navigation}) {
   }
 
   return (
-    <Page title={t('cards.editor.title')} width="form">
+    <StackPage title={t('cards.editor.title')} width="form">
       <QueryState query={query} skeleton="rows">
         {card => (
           <Form
@@ -92,6 +92,6 @@ export default function CardEditor({navigation}) {
           </Form>
         )}
       </QueryState>
-    </Page>
+    </StackPage>
   );
 }

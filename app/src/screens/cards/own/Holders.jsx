@@ -11,7 +11,7 @@ import {
   useTakeCardBackMutation,
 } from '../../../store/cards';
 import {space} from '../../../theme';
-import useAttempt from '../useAttempt';
+import useAttempt from '../../../hooks/useAttempt';
 
 /** The stands that have one's card from a swap, each with a way to take it back. */
 export default function Holders() {

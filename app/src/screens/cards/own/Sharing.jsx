@@ -4,7 +4,7 @@ import SwitchRow from '../../../components/ui/SwitchRow';
 import Text from '../../../components/ui/Text';
 import useCurrentEvent from '../../../hooks/useCurrentEvent';
 import {useChangeCardMutation} from '../../../store/cards';
-import useAttempt from '../useAttempt';
+import useAttempt from '../../../hooks/useAttempt';
 
 export default function Sharing({card}) {
   const {t} = useTranslation();

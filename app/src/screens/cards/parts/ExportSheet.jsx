@@ -8,7 +8,7 @@ import Sheet from '../../../components/ui/Sheet';
 import Tappable from '../../../components/ui/Tappable';
 import Text from '../../../components/ui/Text';
 import {colors, radii, space} from '../../../theme';
-import useDownload from '../useDownload';
+import useDownload from '../../../hooks/useDownload';
 
 /** A choice of `types` in which to download `path`, each by its file ending. */
 export default function ExportSheet({

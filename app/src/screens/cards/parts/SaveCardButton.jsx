@@ -1,5 +1,5 @@
 import Button from '../../../components/ui/Button';
-import useDownload from '../useDownload';
+import useDownload from '../../../hooks/useDownload';
 
 /** Hands over one card as a vCard. */
 export default function SaveCardButton({card, ...props}) {

@@ -12,7 +12,7 @@ import {
 } from '../../../store/cards';
 import {space} from '../../../theme';
 import Person from '../parts/Person';
-import useAttempt from '../useAttempt';
+import useAttempt from '../../../hooks/useAttempt';
 
 function Request({request}) {
   const {t} = useTranslation();

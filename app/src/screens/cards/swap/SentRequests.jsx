@@ -7,7 +7,7 @@ import {
   useWithdrawSwapMutation,
 } from '../../../store/cards';
 import Person from '../parts/Person';
-import useAttempt from '../useAttempt';
+import useAttempt from '../../../hooks/useAttempt';
 
 export default function SentRequests() {
   const {t} = useTranslation();

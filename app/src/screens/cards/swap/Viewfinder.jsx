@@ -13,7 +13,7 @@ import Text from '../../../components/ui/Text';
 import Texture from '../../../components/ui/Texture';
 import QrCamera, {openCameraSettings} from '../../../platform/QrCamera';
 import {colors, radii, space} from '../../../theme';
-import useAttempt from '../useAttempt';
+import useAttempt from '../../../hooks/useAttempt';
 
 /** The camera, opened only when asked. `onCode` gives a promise, whose refusal shows here. */
 export default function Viewfinder({disabled, onCode}) {

@@ -12,7 +12,7 @@ import {
   useSwapRequestsQuery,
   useWithdrawSwapMutation,
 } from '../../../store/cards';
-import useAttempt from '../useAttempt';
+import useAttempt from '../../../hooks/useAttempt';
 
 /**
  * The one control for swapping with a person (`userId`) or a stand (`exhibitorId`), as

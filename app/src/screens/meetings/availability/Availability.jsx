@@ -17,7 +17,7 @@ import {
   useSaveAvailabilityMutation,
   useTeamAvailabilityQuery,
 } from '../../../store/meetings';
-import Page from '../../cards/parts/Page';
+import StackPage from '../../../components/StackPage';
 import Blocks from './Blocks';
 import Hours, {Ticks} from './Hours';
 
@@ -46,7 +46,7 @@ function AvailabilityForm({own: {zone, hours, weekdays, blocks, languages}}) {
       onDirtyChange={setDirty}
       onSubmit={submit}>
       {({values}) => (
-        <Page
+        <StackPage
           width="form"
           title={t('meetings.availability.title')}
           footer={<SubmitButton label={t('meetings.availability.save')} />}>
@@ -65,7 +65,7 @@ function AvailabilityForm({own: {zone, hours, weekdays, blocks, languages}}) {
               options={SPOKEN}
             />
           </Card>
-        </Page>
+        </StackPage>
       )}
     </Form>
   );
@@ -80,9 +80,9 @@ export default function Availability() {
   return own ? (
     <AvailabilityForm own={own} />
   ) : (
-    <Page width="form" title={t('meetings.availability.title')}>
+    <StackPage width="form" title={t('meetings.availability.title')}>
       <QueryState query={query}>{() => null}</QueryState>
-    </Page>
+    </StackPage>
   );
 }
 

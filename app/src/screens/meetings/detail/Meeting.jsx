@@ -11,8 +11,8 @@ import Button from '../../../components/ui/Button';
 import Card from '../../../components/ui/Card';
 import Text from '../../../components/ui/Text';
 import useAreas from '../../../hooks/useAreas';
-import Page from '../../cards/parts/Page';
-import useDownload from '../../cards/useDownload';
+import StackPage from '../../../components/StackPage';
+import useDownload from '../../../hooks/useDownload';
 import {otherSide} from '../parts/otherSide';
 import SlotTimes from '../parts/SlotTimes';
 import Summary from '../parts/Summary';
@@ -52,7 +52,7 @@ function Details(view) {
   const ender = endedBy === sideOf(meeting, userId) ? 'us' : 'them';
 
   return (
-    <Page title={t('meetings.one')} width="form">
+    <StackPage title={t('meetings.one')} width="form">
       <Card>
         <Summary {...view} />
         {chosenSlot && times([chosenSlot])}
@@ -86,7 +86,7 @@ function Details(view) {
         )
       )}
       <Actions {...view} />
-    </Page>
+    </StackPage>
   );
 }
 

@@ -12,8 +12,8 @@ import QueryState from '../../../components/ui/QueryState';
 import {columnStyle} from '../../../components/ui/screenWidth';
 import useCurrentEvent from '../../../hooks/useCurrentEvent';
 import {space} from '../../../theme';
-import Page from '../../cards/parts/Page';
-import useDownload from '../../cards/useDownload';
+import StackPage from '../../../components/StackPage';
+import useDownload from '../../../hooks/useDownload';
 import useMeetings from '../parts/useMeetings';
 import ZoneSwitch from '../parts/ZoneSwitch';
 import MeetingCard from './MeetingCard';
@@ -85,7 +85,7 @@ export default function Meetings({navigation}) {
   const open = ({id}) => navigation.navigate('Meeting', {meetingId: id});
 
   return (
-    <Page
+    <StackPage
       scroll={false}
       title={t('meetings.title')}
       actions={<HeaderActions navigation={navigation} />}>
@@ -133,7 +133,7 @@ export default function Meetings({navigation}) {
           )}
         </QueryState>
       )}
-    </Page>
+    </StackPage>
   );
 }
 

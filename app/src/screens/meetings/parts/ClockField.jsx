@@ -4,10 +4,10 @@ import Field, {frameStyles} from '../../../components/ui/Field';
 import Icon from '../../../components/ui/Icon';
 import Tappable from '../../../components/ui/Tappable';
 import Text from '../../../components/ui/Text';
-import {textStyle} from '../../../components/ui/textStyle';
+import {BROWSER_INPUT} from '../../../components/ui/browserInput';
 import useTime from '../../../hooks/useTime';
 import ClockPicker from '../../../platform/ClockPicker';
-import {colors, radii, sizes, space} from '../../../theme';
+import {space} from '../../../theme';
 
 /** A reading of a clock, such as `09:30`, in no zone. */
 export default function ClockField({label, value, error, onChange}) {
@@ -35,18 +35,6 @@ export default function ClockField({label, value, error, onChange}) {
     </Field>
   );
 }
-
-const BROWSER_INPUT = {
-  ...textStyle('', 'input'),
-  boxSizing: 'border-box',
-  minHeight: sizes.field,
-  paddingInline: space.md,
-  border: `1px solid ${colors.outline}`,
-  borderRadius: radii.input,
-  background: colors.page,
-  color: colors.text,
-  lineHeight: 'normal',
-};
 
 const styles = StyleSheet.create({
   button: {gap: space.sm, paddingHorizontal: space.md},

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import QueryState from '../../../components/ui/QueryState';
-import Page from '../../cards/parts/Page';
+import StackPage from '../../../components/StackPage';
 import useMeetings from './useMeetings';
 
 /** Gives its children `{meeting, userId, now}`, or is a page that says why there is none. */
@@ -15,7 +15,7 @@ export default function WithMeeting({id, title, children}) {
     return children({meeting, userId, now});
   }
   return (
-    <Page title={title} width="form">
+    <StackPage title={title} width="form">
       <QueryState
         query={query.isFetching ? {isFetching: true} : query}
         isEmpty={() => true}
@@ -28,6 +28,6 @@ export default function WithMeeting({id, title, children}) {
           },
         }}
       />
-    </Page>
+    </StackPage>
   );
 }

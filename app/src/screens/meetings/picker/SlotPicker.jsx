@@ -15,7 +15,7 @@ import useCurrentEvent from '../../../hooks/useCurrentEvent';
 import useTime from '../../../hooks/useTime';
 import {useFreeSlotsQuery} from '../../../store/meetings';
 import {space} from '../../../theme';
-import Page from '../../cards/parts/Page';
+import StackPage from '../../../components/StackPage';
 import useMeetingTime from '../parts/useMeetingTime';
 import FreeSlots from './FreeSlots';
 import OtherTime from './OtherTime';
@@ -80,7 +80,7 @@ export default function SlotPicker({
   );
 
   return (
-    <Page width="form" footer={footer} {...page}>
+    <StackPage width="form" footer={footer} {...page}>
       {children}
       <Text variant="label">{t('meetings.picker.choose')}</Text>
       <QueryState
@@ -114,7 +114,7 @@ export default function SlotPicker({
           onClose={() => setTyping(false)}
         />
       )}
-    </Page>
+    </StackPage>
   );
 }
 

@@ -4,13 +4,15 @@ import Avatar from '../../../components/ui/Avatar';
 import Card from '../../../components/ui/Card';
 import RowText from '../../../components/ui/RowText';
 import Text from '../../../components/ui/Text';
+import useAreas from '../../../hooks/useAreas';
 import useOnline from '../../../hooks/useOnline';
 import {space} from '../../../theme';
 
 /** The members of staff who are online. */
-export default function Team({present}) {
+export default function Team({stand, present}) {
   const {t} = useTranslation();
   const isOnline = useOnline();
+  const absence = useAreas('standAbsence');
   return (
     <Card title={t('stands.hall.staffOnline')}>
       {present.map(({userId, name}) => (
@@ -26,6 +28,8 @@ export default function Team({present}) {
             : t('stands.stand.presenceUnknown')}
         </Text>
       )}
+      {present.length === 0 &&
+        absence.map((Part, index) => <Part key={index} stand={stand} />)}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {download} from '../../services/downloads';
+import {download} from '../services/downloads';
 import useAttempt from './useAttempt';
 
 /** `save(file)` takes what `download` does, and `saving` is the address of the one under way. */

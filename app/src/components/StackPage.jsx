@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import OfflineStrip from '../../../components/OfflineStrip';
-import Header from '../../../components/ui/Header';
-import Screen from '../../../components/ui/Screen';
+import OfflineStrip from './OfflineStrip';
+import Header from './ui/Header';
+import Screen from './ui/Screen';
 
 /** A screen above the tabs. `search` goes in its header, and `notice` under it. */
-export default function Page({
+export default function StackPage({
   title,
   subtitle,
   actions,

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {toast} from '../../components/ui/toast';
-import useErrorText from '../../hooks/useErrorText';
+import {toast} from '../components/ui/toast';
+import useErrorText from './useErrorText';
 
 /** `describe(failure)` words a refusal; `attempt(promise)` gives the result, or shows why not. */
 export default function useAttempt() {
