@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   // A browser then neither paints the cards nor tabs through them.
   covered: Platform.select({web: {contentVisibility: 'hidden'}, default: {}}),
   cover: {backgroundColor: colors.surface},
-  behind: {zIndex: -1, pointerEvents: 'none'},
+  behind: {zIndex: -1},
 });
