@@ -40,6 +40,7 @@ journey(
       executablePath: await findChromium(),
       args: [
         '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
         `--use-file-for-fake-video-capture=${video}`,
       ],
     });

@@ -52,10 +52,11 @@ const EVERY_TIME = {
   locales: () => nodeTests('locales'),
   scripts: () => nodeTests('scripts', {except: 'scripts/phone'}),
   server: () => nodeTests('server'),
-  app: () => node([tool('jest/bin/jest.js'), ...filters], {cwd: APP}),
-  // A journey keeps two cores busy: one with the browser and one with the server.
-  journeys: () =>
-    browserTests('e2e', {except: 'e2e/long', atOnce: Math.ceil(CORES / 2)}),
+  app: () =>
+    node([tool('jest/bin/jest.js'), `--maxWorkers=${CORES}`, ...filters], {
+      cwd: APP,
+    }),
+  journeys: () => browserTests('e2e', {except: 'e2e/long'}),
 };
 
 const SUITES = {

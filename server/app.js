@@ -5,6 +5,7 @@ import fastifyMultipart from '@fastify/multipart';
 import fastifySwagger from '@fastify/swagger';
 import Fastify, {LogController} from 'fastify';
 import {MB} from '@exhibition/rules/limits';
+import {version} from './config.js';
 import {createClock} from './core/clock.js';
 import {createCore} from './core/index.js';
 import {logReply, loggerOptions} from './core/logging.js';
@@ -13,10 +14,6 @@ import {record, text, yesNo} from './core/replies.js';
 import {route, sendError, serveRoutes} from './core/routes.js';
 import {securityHeaders} from './core/securityHeaders.js';
 import {serveWeb} from './core/web.js';
-
-export const {version} = JSON.parse(
-  await fs.readFile(new URL('../package.json', import.meta.url)),
-);
 
 /** Each folder of `features/` exports `{name, createService, routes?, socketEvents?}`. */
 async function loadFeatures() {

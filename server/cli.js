@@ -1,12 +1,16 @@
 #!/usr/bin/env node
 import {program} from 'commander';
 import {isEmail, normaliseEmail} from '@exhibition/rules/text';
-import {buildApp, version} from './app.js';
-import {readConfig} from './config.js';
+import {readConfig, version} from './config.js';
+import {createClock} from './core/clock.js';
+import {createCore} from './core/index.js';
+import {createAccounts} from './features/accounts/service.js';
 import {greeting} from './greeting.js';
 
 async function serve() {
   const config = readConfig();
+  // Loaded here, since no other command needs the web server.
+  const {buildApp} = await import('./app.js');
   const app = await buildApp(config);
   const {sample, jobs} = app.services;
   const newSample = config.sampleShow ? await sample.makeOnce() : undefined;
@@ -33,9 +37,9 @@ async function admin(address) {
     throw new Error(`"${address}" is not an email address`);
   }
   const config = readConfig();
-  const app = await buildApp(config);
-  const password = await app.services.accounts.makeAdmin(email);
-  await app.close();
+  const core = await createCore({config, clock: createClock(), log: console});
+  const password = await createAccounts(core).makeAdmin(email);
+  await core.db.destroy();
   console.log(
     `${email} is a server admin. Sign in at ${config.publicUrl}/console with this one-time password:`,
   );

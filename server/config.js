@@ -1,7 +1,12 @@
+import fs from 'node:fs';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 import envSchema from 'env-schema';
 import {MB} from '@exhibition/rules/limits';
+
+export const {version} = JSON.parse(
+  fs.readFileSync(new URL('../package.json', import.meta.url)),
+);
 
 const text = (fallback, pattern) => ({
   type: 'string',

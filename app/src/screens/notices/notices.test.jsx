@@ -63,7 +63,8 @@ test('reminders are replaced, follow their switch and end with the session', asy
     path: show.path,
   });
   const scheduled = () => [...tray.scheduled.values()].map(({body}) => body);
-  const group = `meetings:${show.id}`;
+  // Not `meetings`, whose reminders the running app sets itself.
+  const group = `cards:${show.id}`;
   await setReminders(group, [reminder('dropped', 1)]);
   await setReminders(group, [reminder('past', -1), reminder('kept', 2)]);
   expect(scheduled()).toEqual(['kept']);
@@ -71,14 +72,12 @@ test('reminders are replaced, follow their switch and end with the session', asy
   await chooseFromMenu('Settings');
   await press('Notifications');
   const toggle = async () =>
-    fireEvent.press(
-      await screen.findByRole('switch', {name: 'Meetings and reminders'}),
-    );
+    fireEvent.press(await screen.findByRole('switch', {name: 'Card swaps'}));
   const muted = async () =>
     (await staff.must('GET', '/me/notice-settings')).muted;
   await toggle();
   await waitFor(() => expect(scheduled()).toEqual([]));
-  await waitFor(async () => expect(await muted()).toEqual(['meetings']));
+  await waitFor(async () => expect(await muted()).toEqual(['cards']));
   await toggle();
   await waitFor(() => expect(scheduled()).toEqual(['kept']));
 
