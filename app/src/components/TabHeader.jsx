@@ -3,17 +3,17 @@ import HeaderMenu from './HeaderMenu';
 import NotLiveBanner from './NotLiveBanner';
 import OfflineStrip from './OfflineStrip';
 import Slot from './Slot';
-import SearchHeader from './ui/SearchHeader';
+import Masthead from './ui/Masthead';
 
 /**
  * The top of a tab: the menu, the event's name and the areas' buttons, then the offline strip
- * and the "Event not live" banner. It takes the props of `SearchHeader`.
+ * and the "Event not live" banner. It takes the props of `Masthead`.
  */
 export default function TabHeader({offlineMessage, ...props}) {
   const {event} = useCurrentEvent();
   return (
     <>
-      <SearchHeader
+      <Masthead
         title={event.name}
         start={<HeaderMenu />}
         end={<Slot name="headerButtons" />}

@@ -6,7 +6,7 @@ import SearchBox from './SearchBox';
 import Text from './Text';
 import Wordmark from './Wordmark';
 
-export default function SearchHeader({
+export default function Masthead({
   start,
   end,
   title,
