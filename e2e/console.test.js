@@ -227,7 +227,7 @@ journey(
     await inspect(page, 'invite');
     await page.goBack();
     await see(page, 'Discard your changes?');
-    await answer(page, 'Cancel');
+    await answer(page, 'Keep editing');
     await page.waitForURL('**/invitations');
     await answer(page, 'Invite');
     await see(page, 'Issue their credentials');
