@@ -40,7 +40,7 @@ const callers = {
   organiser: await show.join('organiser'),
 };
 
-// Written out by hand, so that a slip in the policies cannot agree with itself.
+// Spelt out here, so that a slip in the policies cannot agree with itself.
 const UNSIGNED = {
   anonymous: 'invalid_token',
   forged: 'invalid_token',
