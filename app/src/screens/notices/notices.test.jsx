@@ -71,14 +71,16 @@ test('reminders are replaced, follow their switch and end with the session', asy
 
   await chooseFromMenu('Settings');
   await press('Notifications');
-  const toggle = async () =>
-    fireEvent.press(await screen.findByRole('switch', {name: 'Card swaps'}));
+  const toggle = async checked =>
+    fireEvent.press(
+      await screen.findByRole('switch', {name: 'Card swaps', checked}),
+    );
   const muted = async () =>
     (await staff.must('GET', '/me/notice-settings')).muted;
-  await toggle();
+  await toggle(true);
   await waitFor(() => expect(scheduled()).toEqual([]));
   await waitFor(async () => expect(await muted()).toEqual(['cards']));
-  await toggle();
+  await toggle(false);
   await waitFor(() => expect(scheduled()).toEqual(['kept']));
 
   await session.signOut();
