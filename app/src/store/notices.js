@@ -13,7 +13,7 @@ import {keepOffline} from './keepOffline';
 const SETTINGS = '/me/notice-settings';
 
 const noticesApi = api
-  .enhanceEndpoints({addTagTypes: ['Notice']})
+  .enhanceEndpoints({addTagTypes: ['Notice', 'NoticeSettings']})
   .injectEndpoints({
     endpoints: build => ({
       notices: build.infiniteQuery({
@@ -35,9 +35,14 @@ const noticesApi = api
         }),
         invalidatesTags: (_reply, error) => (error ? [] : ['Notice']),
       }),
-      noticeSettings: build.query({query: () => SETTINGS}),
+      noticeSettings: build.query({
+        query: () => SETTINGS,
+        providesTags: ['NoticeSettings'],
+      }),
       changeNoticeSettings: build.mutation({
         query: data => ({method: 'patch', url: SETTINGS, data}),
+        // A read that was under way would otherwise bring the old value back.
+        invalidatesTags: ['NoticeSettings'],
         // The switch moves at once, and moves back if the server did not hear.
         onQueryStarted(changes, {dispatch, queryFulfilled}) {
           const change = settings => ({...settings, ...changes});

@@ -81,6 +81,7 @@ test('reminders are replaced, follow their switch and end with the session', asy
   await waitFor(() => expect(scheduled()).toEqual([]));
   await waitFor(async () => expect(await muted()).toEqual(['cards']));
   await toggle(false);
+  await waitFor(async () => expect(await muted()).toEqual([]));
   await waitFor(() => expect(scheduled()).toEqual(['kept']));
 
   await session.signOut();
