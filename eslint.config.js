@@ -8,7 +8,11 @@ import globals from 'globals';
 const TESTS = ['**/*.test.{js,jsx}', '**/{testing,__mocks__}/**', 'app/jest.*'];
 const APP = ['app/**/*.{js,jsx}'];
 const APP_CONFIGS = ['app/*.config.js', 'app/jest.*'];
-const WEB_ONLY = ['**/*.web.{js,jsx}', 'app/web/**', 'app/src/**/console/**'];
+const WEB_ONLY = [
+  '**/*.web.{js,jsx}',
+  'app/web/**',
+  'app/src/**/{console,studio,vr}/**',
+];
 
 // The preset's parsers are for Flow and TypeScript, and its globals suit only the phone.
 const [phoneGlobals] = reactNative.flatMap(
@@ -26,7 +30,7 @@ const features = fs.readdirSync(new URL('server/features', import.meta.url));
 
 /** Files in `target` may import nothing in `from`. */
 const ONE_WAY_IMPORTS = [
-  {target: 'rules', from: ['app', 'server']},
+  {target: ['rules', 'hall'], from: ['app', 'server']},
   {target: 'app', from: 'server'},
   {target: 'server', from: 'app'},
   {target: 'server/core', from: 'server/features'},
@@ -97,7 +101,7 @@ const LITERAL_TEXT = {
 const banSyntax = (...bans) => ({'no-restricted-syntax': ['error', ...bans]});
 
 export default [
-  {ignores: ['dist', 'data', '**/coverage', 'app/{ios,android,.expo}']},
+  {ignores: ['**/dist', 'data', '**/coverage', 'app/{ios,android,.expo}']},
   js.configs.recommended,
   ...preset,
   {
@@ -133,7 +137,10 @@ export default [
     },
   },
   {
-    files: [...WEB_ONLY, 'e2e/**'].map(place => [place, '**/*.{js,jsx}']),
+    files: [...WEB_ONLY, 'e2e/**', 'hall/**'].map(place => [
+      place,
+      '**/*.{js,jsx}',
+    ]),
     languageOptions: {globals: globals.browser},
   },
   {

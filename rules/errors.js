@@ -12,6 +12,7 @@ export const ERROR_STATUS = {
   event_not_live: 409,
   duplicate_request: 409,
   slot_taken: 409,
+  room_full: 409,
   stale_version: 409,
   last_organiser: 409,
   mail_not_configured: 409,

@@ -1,7 +1,15 @@
 import {choice, flag, id, listOf, shape} from './schema.js';
 
 /** The switches in Settings. A notice's kind starts with the name of its own: `chat_assigned`. */
-export const SWITCH_NAMES = ['chat', 'cards', 'meetings', 'report'];
+export const SWITCH_NAMES = [
+  'chat',
+  'cards',
+  'meetings',
+  'seminars',
+  'rooms',
+  'announcements',
+  'report',
+];
 
 export const switchOf = kind => kind.split('_')[0];
 

@@ -51,6 +51,7 @@ const EVERY_TIME = {
   rules: () => nodeTests('rules'),
   locales: () => nodeTests('locales'),
   scripts: () => nodeTests('scripts', {except: 'scripts/phone'}),
+  hall: () => nodeTests('hall'),
   server: () => nodeTests('server'),
   app: () =>
     node([tool('jest/bin/jest.js'), `--maxWorkers=${CORES}`, ...filters], {

@@ -7,12 +7,20 @@ export const VIEWPORTS = {
   desk: {width: 1280, height: 800},
 };
 
+// A test machine has no camera or graphics card, and calls stay on loopback.
+const FLAGS = [
+  '--use-fake-device-for-media-stream',
+  '--allow-loopback-in-peer-connection',
+  '--use-angle=swiftshader',
+  '--enable-unsafe-swiftshader',
+];
+
 let launching;
 
 // Each test file is a process of its own, so this makes one browser a file.
 function sharedBrowser() {
   launching ??= findChromium().then(executablePath =>
-    chromium.launch({executablePath}),
+    chromium.launch({executablePath, args: FLAGS}),
   );
   return launching;
 }

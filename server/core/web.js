@@ -4,7 +4,7 @@ import {Refusal} from '@exhibition/rules/errors';
 const isPage = ({method, url}) =>
   ['GET', 'HEAD'].includes(method) && !/^\/(api|assets)(\/|\?|$)/.test(url);
 
-/** Serves the built web client and console. Any other page address is one of their screens. */
+/** Serves the built web client, console and VR client. Any other page address is one of their screens. */
 export async function serveWeb(app, webDir) {
   await app.register(fastifyStatic, {
     root: webDir,
@@ -29,7 +29,7 @@ export async function serveWeb(app, webDir) {
     if (!isPage(request)) {
       throw new Refusal('not_found');
     }
-    const isConsole = /^\/console(\/|\?|$)/.test(request.url);
-    return reply.sendFile(isConsole ? 'console/index.html' : 'index.html');
+    const [, build = '.'] = /^\/(console|vr)(\/|\?|$)/.exec(request.url) ?? [];
+    return reply.sendFile(`${build}/index.html`);
   });
 }

@@ -4,9 +4,24 @@ import seminars from '../screens/seminars/area';
 import cards from '../screens/cards/area';
 import chat from '../screens/chat/area';
 import meetings from '../screens/meetings/area';
+import rooms from '../screens/rooms/area';
+import announcements from '../screens/announcements/area';
+import stats from '../screens/stats/area';
+import streams from '../screens/streams/area';
 import notices from '../screens/notices/area';
 
-export const areas = [stands, seminars, cards, chat, meetings, notices];
+export const areas = [
+  stands,
+  seminars,
+  streams,
+  cards,
+  chat,
+  meetings,
+  rooms,
+  announcements,
+  stats,
+  notices,
+];
 
 export const tabs = areas.flatMap(area => area.tab ?? []);
 

@@ -1,8 +1,11 @@
 import accounts from './accounts/pages';
+import announcements from './announcements/pages';
 import chat from './chat/pages';
 import events from './events/pages';
 import invitations from './invitations/pages';
+import seminars from './seminars/pages';
 import stands from './stands/pages';
+import stats from './stats/pages';
 
 /**
  * Every page of the console, in the order of the side bar. An area declares its own as
@@ -17,6 +20,9 @@ export const PAGES = [
   ...events,
   ...invitations,
   ...stands,
+  ...seminars,
+  ...announcements,
+  ...stats,
   ...chat,
   ...accounts,
 ];

@@ -4,6 +4,9 @@ import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLe
 import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
+import MegaphoneIcon from 'react-native-heroicons/outline/MegaphoneIcon';
+import PresentationChartBarIcon from 'react-native-heroicons/outline/PresentationChartBarIcon';
+import VideoCameraIcon from 'react-native-heroicons/outline/VideoCameraIcon';
 import {SWITCH_NAMES} from '@exhibition/rules/notices';
 import OfflineStrip from '../../components/OfflineStrip';
 import Header from '../../components/ui/Header';
@@ -25,6 +28,9 @@ const ICONS = {
   chat: ChatBubbleLeftRightIcon,
   cards: IdentificationIcon,
   meetings: CalendarDaysIcon,
+  seminars: PresentationChartBarIcon,
+  rooms: VideoCameraIcon,
+  announcements: MegaphoneIcon,
   report: FlagIcon,
 };
 
