@@ -13,6 +13,7 @@ export function createCaches({bus}) {
       bus.subscribe(`cache:${name}`, keys =>
         keys.forEach(key => entries.delete(key)),
       );
+      bus.subscribe('bus:missed', () => entries.clear());
 
       function fill(key) {
         const entry = load(key);

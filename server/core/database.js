@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {setImmediate as nextTurn} from 'node:timers/promises';
-import {Kysely, Migrator, PostgresDialect, sql} from 'kysely';
+import {Kysely, Migrator, PostgresAdapter, PostgresDialect, sql} from 'kysely';
 import pg from 'pg';
 import {sqliteDialect} from './sqlite.js';
 
@@ -23,6 +23,19 @@ export const openDatabase = ({databaseUrl, dataDir}, log, writeGate) =>
       : sqliteDialect(path.join(dataDir, 'exhibition.sqlite'), writeGate),
   });
 
+const isPostgres = db => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** Runs `work` while no other node runs work of this `name`. SQLite has no other nodes. */
+export function exclusively(db, name, work) {
+  if (!isPostgres(db)) {
+    return work();
+  }
+  return db.transaction().execute(async holder => {
+    await sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(holder);
+    return work();
+  });
+}
+
 async function getMigrations() {
   const folder = new URL('../migrations/', import.meta.url);
   const files = (await fs.readdir(folder)).filter(name =>
@@ -37,22 +50,28 @@ async function getMigrations() {
 
 export async function migrate(db) {
   const migrator = new Migrator({db, provider: {getMigrations}});
-  const {error} = await migrator.migrateToLatest();
+  const {error} = await exclusively(db, 'migrate', () =>
+    migrator.migrateToLatest(),
+  );
   if (error) {
     throw error;
   }
 }
 
 /**
- * Locks rows until the transaction ends, and returns them as they now are. An update
- * that changes nothing is the one lock that both engines have.
+ * Locks rows until the transaction ends, and returns them as they now are. PostgreSQL takes
+ * them in id order, so that two batches cannot deadlock. SQLite has no row locks, and gets
+ * an update of `column` that changes nothing.
  */
 export const lockRows = (trx, table, ids, column = 'version') =>
-  trx
-    .updateTable(table)
-    .set({[column]: sql.ref(column)})
+  (isPostgres(trx)
+    ? trx.selectFrom(table).selectAll().orderBy('id').forNoKeyUpdate()
+    : trx
+        .updateTable(table)
+        .set({[column]: sql.ref(column)})
+        .returningAll()
+  )
     .where('id', 'in', ids)
-    .returningAll()
     .execute();
 
 export const lockRow = async (trx, table, id, column) =>

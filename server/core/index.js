@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import {createAccess} from './access.js';
 import {createBus} from './bus.js';
 import {createCaches} from './caches.js';
+import {createCluster} from './cluster/index.js';
 import {migrate, openDatabase} from './database.js';
 import {createJobs} from './jobs.js';
 import {createLimits} from './limits.js';
@@ -15,6 +16,7 @@ import {createWriteGate} from './sqlite.js';
 const PARTS = {
   secrets: createSecrets,
   bus: createBus,
+  cluster: createCluster,
   caches: createCaches,
   limits: createLimits,
   jobs: createJobs,
@@ -24,14 +26,18 @@ const PARTS = {
   realtime: createRealtime,
 };
 
-/** Opens and migrates the database, and gives the services that every feature stands on. */
-export async function createCore({config, clock, log}) {
+/**
+ * Opens and migrates the database, and gives the services that every feature stands on.
+ * `isNode` is for the process that serves, as against a command.
+ */
+export async function createCore({config, clock, log, isNode = false}) {
   await fs.mkdir(config.dataDir, {recursive: true, mode: 0o700});
   const writeGate = createWriteGate();
   const services = {
     config,
     clock,
     log,
+    isNode,
     writeGate,
     db: openDatabase(config, log, writeGate),
   };

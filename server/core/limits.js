@@ -1,4 +1,4 @@
-import {RateLimiterMemory} from 'rate-limiter-flexible';
+import {RateLimiterMemory, RateLimiterRedis} from 'rate-limiter-flexible';
 import {Refusal} from '@exhibition/rules/errors';
 import {SECOND} from '@exhibition/rules/time';
 
@@ -7,11 +7,24 @@ const refusal = state =>
     retryAfter: Math.ceil(state.msBeforeNext / SECOND),
   });
 
-export function createLimits() {
+/** While Redis is away each node counts for itself. */
+function counterFor(redis, options) {
+  const own = new RateLimiterMemory(options);
+  return redis
+    ? new RateLimiterRedis({
+        ...options,
+        keyPrefix: `exhibition:limit:${options.keyPrefix}`,
+        storeClient: redis,
+        insuranceLimiter: own,
+      })
+    : own;
+}
+
+export function createLimits({cluster}) {
   return {
     /** Allows `count` of something per key within `period` milliseconds. */
     create(name, {count, period}) {
-      const counter = new RateLimiterMemory({
+      const counter = counterFor(cluster.redis, {
         keyPrefix: name,
         points: count,
         duration: period / SECOND,

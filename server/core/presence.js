@@ -1,4 +1,5 @@
-import {emitInSlices, gathering, occupy} from './crowds.js';
+import {trackRemoteSockets} from './cluster/remoteSockets.js';
+import {emitInSlices, gathering, occupy, socketsIn} from './crowds.js';
 import {rooms} from './realtime.js';
 
 const personRoom = (eventId, userId) => `presence:${eventId}:person:${userId}`;
@@ -17,12 +18,18 @@ export function createPresence(services) {
   const {io} = realtime;
   const {sockets, adapter} = io.sockets;
 
-  const isOnline = (eventId, userId) =>
-    adapter.rooms.has(rooms.user(eventId, userId));
+  const note = caller => changes.add(caller.eventId, caller);
+  const remote = trackRemoteSockets(services, note);
+
+  const isOccupied = room => adapter.rooms.has(room) || remote.has(room);
+  const isOnline = (eventId, userId) => isOccupied(rooms.user(eventId, userId));
 
   function staffOnline(exhibitorId) {
-    const ids = [...(adapter.rooms.get(rooms.staff(exhibitorId)) ?? [])];
-    return [...new Set(ids.map(id => sockets.get(id).data.caller.userId))];
+    const room = rooms.staff(exhibitorId);
+    const here = socketsIn(io, room).map(
+      id => sockets.get(id).data.caller.userId,
+    );
+    return [...new Set([...here, ...remote.userIdsIn(room)])];
   }
 
   const staffCounts = exhibitorIds =>
@@ -52,7 +59,7 @@ export function createPresence(services) {
       });
     }
     if (movedAt.size > 0) {
-      bus.publish('presence:stands', {
+      bus.publishHere('presence:stands', {
         eventId,
         exhibitorIds: [...movedAt.keys()],
       });
@@ -61,15 +68,14 @@ export function createPresence(services) {
 
   realtime.onConnect(socket => {
     const {caller} = socket.data;
-    const note = () => changes.add(caller.eventId, caller);
-    note();
-    socket.on('disconnect', note);
+    note(caller);
+    socket.on('disconnect', () => note(caller));
   });
 
   return {
     isOnline,
     staffCounts,
-    isStaffed: exhibitorId => adapter.rooms.has(rooms.staff(exhibitorId)),
+    isStaffed: exhibitorId => isOccupied(rooms.staff(exhibitorId)),
     close: changes.close,
 
     /**

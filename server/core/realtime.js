@@ -1,21 +1,17 @@
 import {Server} from 'socket.io';
-import {admits, isLive} from '@exhibition/rules/events';
+import {isLive} from '@exhibition/rules/events';
 import {MB} from '@exhibition/rules/limits';
-import {SECOND} from '@exhibition/rules/time';
 import {policyOf} from './access.js';
 import {coalesceWrites} from './coalesce.js';
+import {inBatches} from './database.js';
+import {dismissOutsiders} from './dismissals.js';
+import {rooms} from './socketRooms.js';
 import {asRefusal, validated} from './routes.js';
 
 // Far above an outbox or a burst of typing; past it a client is not waiting for answers.
 const MAX_UNANSWERED = 2000;
 
-export const rooms = {
-  event: eventId => `event:${eventId}`,
-  role: (eventId, role) => `role:${eventId}:${role}`,
-  user: (eventId, userId) => `user:${eventId}:${userId}`,
-  staff: exhibitorId => `staff:${exhibitorId}`,
-  session: sessionId => `session:${sessionId}`,
-};
+export {rooms};
 
 /**
  * Declares an event that clients send. `access` and `live` are as for routes, and `payload`
@@ -32,10 +28,12 @@ export const socketEvent = (name, options, handler) => ({
 
 const HANDSHAKE = {access: 'invitee'};
 
-export function createRealtime({sessions, access, bus, jobs, clock, log}) {
+export function createRealtime(services) {
+  const {sessions, access, cluster, bus, jobs, clock, log} = services;
   const io = new Server({
     serveClient: false,
     maxHttpBufferSize: MB,
+    adapter: cluster.adapter,
   });
   const declared = new Map();
   const connectListeners = [];
@@ -46,30 +44,7 @@ export function createRealtime({sessions, access, bus, jobs, clock, log}) {
     io.local.in(names).disconnectSockets(true);
   }
 
-  bus.subscribe('sessions:ended', ids => dismiss(ids.map(rooms.session)));
-  bus.subscribe('invitations:changed', ({eventId, userIds}) =>
-    dismiss(userIds.map(userId => rooms.user(eventId, userId))),
-  );
-  bus.subscribe('event:changed', ({eventId}) => {
-    io.local.to(rooms.event(eventId)).emit('event:update');
-    jobs.inBackground('sockets.admit', async () => {
-      const event = await access.event(eventId);
-      if (!event || !admits(event, 'visitor', clock.now())) {
-        dismiss([
-          event ? rooms.role(eventId, 'visitor') : rooms.event(eventId),
-        ]);
-      }
-    });
-  });
-
-  // Sessions also end by age and from the command line, which nothing announces.
-  async function dismissEnded() {
-    const ids = [...io.sockets.sockets.values()].map(
-      ({data}) => data.caller.sessionId,
-    );
-    sessions.announceEnded(await sessions.endedAmong(ids));
-  }
-  jobs.every('sockets.sweep', 20 * SECOND, dismissEnded, {onEveryNode: true});
+  dismissOutsiders(services, io, dismiss);
 
   io.use(async (socket, next) => {
     try {
@@ -145,6 +120,15 @@ export function createRealtime({sessions, access, bus, jobs, clock, log}) {
       dismiss([socket.id]);
     }
   }
+
+  // A client whose transport closes comes back by itself, and reads what it has missed.
+  bus.subscribe('bus:catchUp', () =>
+    jobs.inBackground('sockets.catchUp', () =>
+      inBatches([...io.sockets.sockets.values()], sockets =>
+        sockets.forEach(socket => socket.conn.close()),
+      ),
+    ),
+  );
 
   io.on('connection', socket => {
     const {sessionId, eventId, userId, role, exhibitorId} = socket.data.caller;

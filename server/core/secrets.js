@@ -6,7 +6,18 @@ function readOrCreateSecret(dataDir) {
   const file = path.join(dataDir, 'secret');
   if (!fs.existsSync(file)) {
     const secret = crypto.randomBytes(32).toString('hex');
-    fs.writeFileSync(file, secret, {flag: 'wx', mode: 0o600, flush: true});
+    // Of nodes that start together the first link wins, and none reads half a file.
+    const draft = `${file}.${crypto.randomUUID()}`;
+    fs.writeFileSync(draft, secret, {mode: 0o600, flush: true});
+    try {
+      fs.linkSync(draft, file);
+    } catch (error) {
+      if (error.code !== 'EEXIST') {
+        throw error;
+      }
+    } finally {
+      fs.rmSync(draft);
+    }
   }
   return fs.readFileSync(file);
 }

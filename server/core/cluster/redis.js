@@ -1,0 +1,53 @@
+import {once} from 'node:events';
+import {Redis} from 'ioredis';
+import {SECOND} from '@exhibition/rules/time';
+
+/** How long one read of the stream waits for news. */
+export const BLOCK_FOR = SECOND;
+
+const retryStrategy = attempt => Math.min(attempt * 100, SECOND);
+
+/**
+ * `client` fails at once while Redis is away, so that no request waits for it. Its
+ * duplicates, which the Socket.IO adapter reads with, wait instead: the adapter retries a
+ * failed read without a pause, and would hold the event loop for ever.
+ */
+export function openRedis(url, log) {
+  const common = {retryStrategy, socketTimeout: BLOCK_FOR + 4 * SECOND};
+  const client = new Redis(url, {
+    ...common,
+    enableOfflineQueue: false,
+    maxRetriesPerRequest: 0,
+    autoResendUnfulfilledCommands: false,
+  });
+  const readers = [];
+  client.duplicate = () => {
+    readers.push(new Redis(url, {...common, maxRetriesPerRequest: null}));
+    return readers.at(-1);
+  };
+
+  let isAway = false;
+  client.on('error', err => {
+    if (!isAway) {
+      log.warn({err}, 'Redis cannot be reached');
+    }
+    isAway = true;
+  });
+  client.on('ready', () => {
+    if (isAway) {
+      log.info('Redis is back');
+    }
+    isAway = false;
+  });
+
+  return {
+    client,
+    ready: () =>
+      Promise.all(
+        [client, ...readers]
+          .filter(({status}) => status !== 'ready')
+          .map(connection => once(connection, 'ready')),
+      ),
+    close: () => [client, ...readers].forEach(each => each.disconnect()),
+  };
+}
