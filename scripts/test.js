@@ -52,7 +52,7 @@ const EVERY_TIME = {
   locales: () => nodeTests('locales'),
   scripts: () => nodeTests('scripts', {except: 'scripts/phone'}),
   hall: () => nodeTests('hall'),
-  server: () => nodeTests('server'),
+  server: () => nodeTests('server', {except: 'server/cluster'}),
   app: () =>
     node([tool('jest/bin/jest.js'), `--maxWorkers=${CORES}`, ...filters], {
       cwd: APP,
@@ -62,6 +62,7 @@ const EVERY_TIME = {
 
 const SUITES = {
   ...EVERY_TIME,
+  cluster: () => nodeTests('server/cluster'),
   phone: () => nodeTests('scripts/phone', {atOnce: 1, minutes: 10}),
   long: () => browserTests('e2e/long', {atOnce: 1, minutes: 30}),
 };
