@@ -176,6 +176,7 @@ export function createLeads(services) {
 
   return {
     one,
+    idsOf,
 
     async list(stand, {cursor: offset = 0, ...filter}) {
       const ids = await idsOf(stand, filter);

@@ -8,7 +8,7 @@ export const PHOTO_OWNER = 'card';
 
 const OPTIONAL_FIELDS = ['phone', 'email', 'website', 'photoUrl'];
 
-const photoOwner = ({eventId, userId}) => ({
+export const photoOwner = ({eventId, userId}) => ({
   kind: PHOTO_OWNER,
   id: `${eventId} ${userId}`,
 });
@@ -133,8 +133,15 @@ export function createOwnCards({db, clock, files, realtime, bus, jobs}) {
       .emit('card:update', {userId});
   }
 
+  async function read({eventId, userId}) {
+    await fillFor(eventId, userId);
+    const card = cardOf(db, eventId, userId).selectAll();
+    return fromRow(found(await card.executeTakeFirst()));
+  }
+
   return {
     fillFor,
+    read,
 
     fillForStaff: eventId =>
       fill(query =>
@@ -147,10 +154,14 @@ export function createOwnCards({db, clock, files, realtime, bus, jobs}) {
         ),
       ),
 
-    async read({eventId, userId}) {
-      await fillFor(eventId, userId);
-      const card = cardOf(db, eventId, userId).selectAll();
-      return fromRow(found(await card.executeTakeFirst()));
+    /** A new card for someone who deleted theirs. It starts as the first one did. */
+    async start(caller) {
+      await db
+        .updateTable('invitations')
+        .set({cardFilled: 0})
+        .where('id', '=', caller.invitationId)
+        .execute();
+      return read(caller);
     },
 
     async change(caller, {version, ...input}) {

@@ -22,6 +22,12 @@ export const cardRoutes = ({ownCards, codes, contacts, vcards}) => [
     ({caller}) => ownCards.read(caller),
   ),
   forInvitees(
+    `POST ${E}/card`,
+    'Make a new card after deleting yours',
+    {reply: replies.ownCard},
+    ({caller}) => ownCards.start(caller),
+  ),
+  forInvitees(
     `PUT ${E}/card`,
     'Change any fields of your own card',
     {body: cardInput, reply: replies.ownCard},

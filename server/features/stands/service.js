@@ -5,6 +5,7 @@ import {createDrafts} from './drafts.js';
 import {createHallFeed} from './hallFeed.js';
 import {createHallLists, listKey} from './hallList.js';
 import {createPlacement} from './placement.js';
+import {standsPrivacy} from './privacy.js';
 import {createReading} from './reading.js';
 import {createRoster} from './roster.js';
 import {createSaved} from './saved.js';
@@ -21,6 +22,7 @@ export function createStands(services) {
     ...createPlacement(services),
     ...reading,
     ...feed,
+    ...standsPrivacy(services),
     packedHall: async (eventId, language) =>
       (await lists.get(listKey(eventId, language))).packed(),
     search: createSearch(services, lists),

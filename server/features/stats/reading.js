@@ -1,0 +1,169 @@
+import {
+  FIGURES,
+  FIGURE_OF,
+  hoursOfDay,
+  nextDayStart,
+  startOfDate,
+} from '@exhibition/rules/stats';
+import {inBatches} from '../../core/database.js';
+import {PAGE_SIZE} from '../../core/pages.js';
+import {found} from '../../core/replies.js';
+import {WHOLE_EVENT} from './tally.js';
+
+const TOP = 10;
+
+const NOTHING = Object.fromEntries(FIGURES.map(figure => [figure, 0]));
+
+/** The figures in `buckets`, by the value of their `column`. */
+function figuresBy(column, buckets) {
+  const figures = new Map(buckets.map(row => [row[column], {...NOTHING}]));
+  for (const row of buckets) {
+    const own = figures.get(row[column]);
+    own[FIGURE_OF[row.type]] = row.count;
+    own.uniqueVisitors += row.uniqueUsers;
+  }
+  return figures;
+}
+
+function everyDayBetween(days, zone) {
+  const all = days.slice(0, 1);
+  while (all.at(-1) < days.at(-1)) {
+    all.push(nextDayStart(all.at(-1), zone));
+  }
+  return all;
+}
+
+export function createReading(services, buckets) {
+  const {db} = services;
+
+  const bucketsOf = (eventId, span) =>
+    db
+      .selectFrom('statBuckets')
+      .where('statBuckets.eventId', '=', eventId)
+      .where('span', '=', span)
+      .where('count', '>', 0);
+
+  const figuresIn = async (span, {eventId, exhibitorId}, narrow = all => all) =>
+    figuresBy(
+      'slot',
+      await bucketsOf(eventId, span)
+        .select(['slot', 'type', 'count', 'uniqueUsers'])
+        .where('exhibitorId', '=', exhibitorId ?? WHOLE_EVENT)
+        .$call(narrow)
+        .orderBy('slot')
+        .execute(),
+    );
+
+  /** Organisers may read the event and any stand of it, and staff their own stand. */
+  async function open(caller, {exhibitorId}) {
+    const {eventId, role} = caller;
+    found(
+      role === 'organiser' ||
+        (exhibitorId && exhibitorId === caller.exhibitorId),
+    );
+    if (exhibitorId) {
+      found(
+        await db
+          .selectFrom('exhibitors')
+          .select('id')
+          .where(eb => eb.and({eventId, id: exhibitorId}))
+          .executeTakeFirst(),
+      );
+    }
+    await buckets.ready(eventId);
+    return {eventId, exhibitorId, zone: caller.event.timezone};
+  }
+
+  /** Quiet days between busy ones, and the quiet hours of a day, are given as zeros. */
+  async function itemsOf(scope, {by = 'day', day}) {
+    const {zone} = scope;
+    const first = day && startOfDate(day, zone);
+    const figures = await figuresIn(by, scope, query =>
+      first
+        ? query
+            .where('slot', '>=', first)
+            .where('slot', '<', nextDayStart(first, zone))
+        : query,
+    );
+    const days = first ? [first] : [...(await figuresIn('day', scope)).keys()];
+    const starts =
+      by === 'day'
+        ? everyDayBetween(days, zone)
+        : await inBatches(
+            days,
+            some => some.flatMap(start => hoursOfDay(start, zone)),
+            20,
+          );
+    return starts.map(start => ({start, ...(figures.get(start) ?? NOTHING)}));
+  }
+
+  const topProducts = ({eventId, exhibitorId}) =>
+    bucketsOf(eventId, 'product')
+      .innerJoin('products', 'products.id', 'slot')
+      .innerJoin('exhibitors', 'exhibitors.id', 'products.exhibitorId')
+      .select(['products.id', 'name', 'products.translations', 'companyName'])
+      .select('count as productViews')
+      .$if(Boolean(exhibitorId), query =>
+        query.where('statBuckets.exhibitorId', '=', exhibitorId),
+      )
+      .orderBy('count', 'desc')
+      .orderBy('slot')
+      .limit(TOP)
+      .execute();
+
+  /** Every stand with its figures, the most visited first. */
+  async function standsOf({eventId}) {
+    const figures = figuresBy(
+      'exhibitorId',
+      await bucketsOf(eventId, 'all')
+        .select(['exhibitorId', 'type', 'count', 'uniqueUsers'])
+        .execute(),
+    );
+    const stands = await db
+      .selectFrom('exhibitors')
+      .select(['id', 'companyName'])
+      .where('eventId', '=', eventId)
+      .orderBy('companyName')
+      .execute();
+    return stands
+      .map(stand => ({...stand, ...(figures.get(stand.id) ?? NOTHING)}))
+      .sort((a, b) => b.visits - a.visits);
+  }
+
+  return {
+    async read(caller, query) {
+      const scope = await open(caller, query);
+      const {visitors} = services.cards;
+      const named = await visitors.namedTo(caller, scope.exhibitorId);
+      const stands = scope.exhibitorId ? [] : await standsOf(scope);
+      return {
+        timezone: scope.zone,
+        totals: (await figuresIn('all', scope)).get('') ?? NOTHING,
+        items: await itemsOf(scope, query),
+        topProducts: (await topProducts(scope)).map(product => ({
+          ...product,
+          translations: JSON.parse(product.translations),
+        })),
+        topStands: stands.filter(({visits}) => visits > 0).slice(0, TOP),
+        visitors: await visitors.describe(
+          scope.eventId,
+          named.slice(0, PAGE_SIZE),
+        ),
+        visitorCount: named.length,
+      };
+    },
+
+    items: async (caller, query) => itemsOf(await open(caller, query), query),
+
+    stands: async caller => standsOf(await open(caller, {})),
+
+    async visitors(caller, query) {
+      const {eventId, exhibitorId} = await open(caller, query);
+      const {visitors} = services.cards;
+      return visitors.describe(
+        eventId,
+        await visitors.namedTo(caller, exhibitorId),
+      );
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import {sql} from 'kysely';
+import {ownedBy, required} from './columns.js';
+
+export async function up(db) {
+  await db.schema
+    .createTable('statBuckets')
+    .addColumn('eventId', 'text', ownedBy('events'))
+    // `hour` or `day`, with its start as the slot; `all`; or `product`, with its id as the slot.
+    .addColumn('span', 'text', required)
+    // Empty for the whole event.
+    .addColumn('exhibitorId', 'text', required)
+    .addColumn('slot', 'text', required)
+    .addColumn('type', 'text', required)
+    .addColumn('count', 'integer', required)
+    .addColumn('uniqueUsers', 'integer', required)
+    .addPrimaryKeyConstraint('statBuckets_key', [
+      'eventId',
+      'span',
+      'exhibitorId',
+      'slot',
+      'type',
+    ])
+    .execute();
+
+  await db.schema
+    .createTable('statProgress')
+    .addColumn('eventId', 'text', column =>
+      ownedBy('events')(column).primaryKey(),
+    )
+    // The zone of the buckets' hours and days.
+    .addColumn('timezone', 'text', required)
+    // During a rebuild, the last user id that it has counted.
+    .addColumn('builtUpTo', 'text')
+    .execute();
+  // What earlier versions recorded is counted when it is first read.
+  await db
+    .insertInto('statProgress')
+    .columns(['eventId', 'timezone', 'builtUpTo'])
+    .expression(
+      db
+        .selectFrom('events')
+        .select(['id', 'timezone', sql.lit('').as('builtUpTo')]),
+    )
+    .execute();
+
+  // On an anonymised visit: the widest span in which it counts as a visitor of the event.
+  await db.schema
+    .alterTable('analyticsEvents')
+    .addColumn('firstIn', 'text')
+    .execute();
+
+  // After "Delete my content", a report of anything up to this instant is dropped.
+  await db.schema
+    .alterTable('invitations')
+    .addColumn('erasedUntil', 'text')
+    .execute();
+}
