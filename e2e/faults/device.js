@@ -1,25 +1,16 @@
 // The app's own chat service on a pretend device, which keeps its storage over a restart.
 import {randomUUID} from 'node:crypto';
-import {setImmediate, setTimeout} from 'node:timers/promises';
+import {setImmediate} from 'node:timers/promises';
 import {io} from 'socket.io-client';
 import {startChat} from '../../app/src/services/chat/index.js';
 import {apiClient} from '../../server/testing/client.js';
+import {until} from '../../server/testing/until.js';
 import {startLink} from './link.js';
 
 const OFFLINE = {error: 'offline'};
 const ANSWER_TIME = 1000;
-const PATIENCE = 90_000;
 
-/** Waits until `holds()`. */
-export async function until(holds) {
-  const deadline = Date.now() + PATIENCE;
-  while (!(await holds())) {
-    if (Date.now() > deadline) {
-      throw new Error(`never held: ${holds}`);
-    }
-    await setTimeout(10);
-  }
-}
+export {until};
 
 /** Whatever is still under way when the app dies never happens. */
 function shelfOver(records, life) {
@@ -84,7 +75,7 @@ function socketOver(client, device) {
  * keeps open. `failsToSend(payload)` and `failsToRead` may be set to fail requests before they leave.
  */
 export async function startDevice(t, server, show, person) {
-  const link = await startLink(server.origin);
+  const link = await startLink(server);
   const storage = {outbox: new Map(), threads: new Map(), drafts: new Map()};
   const device = {link, token: person.token};
 

@@ -1,5 +1,4 @@
-import {once} from 'node:events';
-import net from 'node:net';
+import {startProxy} from '../../server/testing/proxy.js';
 
 /** What the server's frames of each kind contain. They are neither masked nor compressed. */
 export const ACKNOWLEDGEMENT = '[{"message":';
@@ -19,58 +18,32 @@ function withoutFrame(chunk, kind) {
   );
 }
 
-/** A bad loopback connection to the server at `target`. `losses` counts what it swallowed. */
-export async function startLink(target) {
-  const {hostname, port} = new URL(target);
-  const wires = new Set();
+/** A bad loopback connection to `server.origin`. `losses` counts what it swallowed. */
+export async function startLink(server) {
   const doomed = new Set();
-  let isCut = false;
 
-  const proxy = net.createServer(near => {
-    const far = net.connect(port, hostname);
-    const end = () => {
-      [near, far].forEach(wire => wire.destroy());
-      wires.delete(end);
-    };
-    wires.add(end);
-    [near, far].forEach(wire => wire.on('error', end).on('close', end));
-    near.pipe(far);
-    far.on('data', chunk => {
-      let passed = chunk;
-      for (const kind of doomed) {
-        const rest = withoutFrame(passed, kind);
-        if (rest) {
-          passed = rest;
-          doomed.delete(kind);
-          link.losses += 1;
-        }
+  function swallow(chunk) {
+    let passed = chunk;
+    for (const kind of doomed) {
+      const rest = withoutFrame(passed, kind);
+      if (rest) {
+        passed = rest;
+        doomed.delete(kind);
+        link.losses += 1;
       }
-      near.write(passed);
-    });
-    if (isCut) {
-      end();
     }
-  });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+    return passed;
+  }
 
+  const proxy = await startProxy(() => server.origin, swallow);
   const link = {
-    origin: `http://127.0.0.1:${proxy.address().port}`,
+    ...proxy,
+    origin: `http://${proxy.address}`,
     losses: 0,
     loseNext: kind => doomed.add(kind),
-    cut() {
-      isCut = true;
-      wires.forEach(end => end());
-    },
-    mend() {
-      isCut = false;
-    },
     heal() {
       link.mend();
       doomed.clear();
-    },
-    async close() {
-      link.cut();
-      await once(proxy.close(), 'close');
     },
   };
   return link;

@@ -11,27 +11,27 @@ export function createSessions({db, clock, secrets, caches, bus, jobs}) {
   const live = () =>
     db.selectFrom('sessions').where('expiresAt', '>', clock.iso());
 
-  const identities = caches.create(
-    'sessions',
-    async sessionId => {
-      const row = await live()
-        .innerJoin('users', 'users.id', 'sessions.userId')
-        .select(['userId', 'inCookie', 'isAdmin', 'passwordIssued'])
-        .where('sessions.id', '=', sessionId)
-        .executeTakeFirst();
-      return (
-        row && {
-          sessionId,
-          userId: row.userId,
-          inCookie: Boolean(row.inCookie),
-          isAdmin: Boolean(row.isAdmin),
-          mustChangePassword: Boolean(row.passwordIssued),
-        }
-      );
-    },
-    // `exhibition admin` ends sessions from another process, which the bus does not reach.
-    {ttl: SECOND},
-  );
+  async function load(sessionId) {
+    const row = await live()
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['userId', 'inCookie', 'isAdmin', 'passwordIssued'])
+      .where('sessions.id', '=', sessionId)
+      .executeTakeFirst();
+    return (
+      row && {
+        sessionId,
+        userId: row.userId,
+        inCookie: Boolean(row.inCookie),
+        isAdmin: Boolean(row.isAdmin),
+        mustChangePassword: Boolean(row.passwordIssued),
+      }
+    );
+  }
+
+  // `exhibition admin` ends sessions from another process, which the bus does not reach.
+  const identities = caches.create('sessions', load, {ttl: SECOND});
+  // A stream's viewer fetches several files a second, and has a minute to be shut out.
+  const readers = caches.create('readers', load, {ttl: 30 * SECOND});
 
   const tokensFor = ({id, userId, generation, inCookie}) => ({
     userId,
@@ -41,8 +41,8 @@ export function createSessions({db, clock, secrets, caches, bus, jobs}) {
     readToken: secrets.sign('read', id),
   });
 
-  async function identity(sessionId) {
-    const found = sessionId && (await identities.get(sessionId));
+  async function identity(sessionId, cache = identities) {
+    const found = sessionId && (await cache.get(sessionId));
     if (!found) {
       throw new Refusal('invalid_token');
     }
@@ -53,6 +53,7 @@ export function createSessions({db, clock, secrets, caches, bus, jobs}) {
   function announceEnded(sessionIds) {
     if (sessionIds.length > 0) {
       identities.invalidate(sessionIds);
+      readers.invalidate(sessionIds);
       bus.publish('sessions:ended', sessionIds);
     }
   }
@@ -87,7 +88,8 @@ export function createSessions({db, clock, secrets, caches, bus, jobs}) {
       return identity(Number(expiry) > clock.now() && sessionId);
     },
 
-    byReadToken: async token => identity(secrets.verify('read', token)?.[0]),
+    byReadToken: async token =>
+      identity(secrets.verify('read', token)?.[0], readers),
 
     /**
      * Token n gives token n + 1, as often as it is sent, until that one is used. A still

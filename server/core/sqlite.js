@@ -79,6 +79,8 @@ function connect(file) {
   // Else every statement that changes several rows journals its pages to a temporary file.
   database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
+  // What someone deletes is overwritten, not left in the file's free space.
+  database.pragma('secure_delete = ON');
   // SQLite's own knows only ASCII.
   database.function(
     'lower',

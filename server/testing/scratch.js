@@ -20,17 +20,30 @@ async function onPostgres(statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-/** Settings for an empty installation: on PostgreSQL if TEST_DATABASE_URL is set, else on SQLite. */
-export async function scratchInstallation() {
+/**
+ * Settings for an empty installation: on PostgreSQL if TEST_DATABASE_URL is set, else on SQLite.
+ * Given a `shared` one, they are those of a further node of it, which removes nothing.
+ */
+export async function scratchInstallation(shared) {
+  const ports = {
+    PORT: String(await freePort()),
+    RTMP_PORT: String(await freePort()),
+  };
+  if (shared) {
+    return {env: {...shared.env, ...ports}, remove() {}};
+  }
   const env = {
     HOST: '127.0.0.1',
-    PORT: String(await freePort()),
+    ...ports,
     DATA_DIR: await fs.mkdtemp(path.join(os.tmpdir(), 'exhibition-')),
     DATABASE_URL: '',
+    REDIS_URL: '',
     SMTP_URL: '',
     PUBLIC_URL: '',
     SAMPLE_SHOW: 'off',
     FREE_SPACE_FLOOR_MB: '0',
+    // Benchmarks ask far more of one person than any app does.
+    REQUESTS_PER_MINUTE: '1000000',
     LOG_LEVEL: 'error',
   };
   const database = `test_${randomUUID().replaceAll('-', '')}`;

@@ -10,19 +10,22 @@ const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 
 /**
  * `settings` are environment variables. The clock stands still until `advance(ms)`, and
- * timed jobs run only on `runJobs()`. `logs` holds every log line.
+ * timed jobs run only on `runJobs()`. `logs` holds every log line. A node of several is
+ * given the installation and the `time` that they have `shared`.
  */
-export async function startTestServer(settings = {}) {
+export async function startTestServer(
+  settings = {},
+  {shared, time = {now: Date.now()}} = {},
+) {
   const [{buildApp}, {readConfig}, {createClock}] = await Promise.all(
     ['../app.js', '../config.js', '../core/clock.js'].map(file => import(file)),
   );
-  const installation = await scratchInstallation();
+  const installation = await scratchInstallation(shared);
   const config = readConfig({
     ...installation.env,
     LOG_LEVEL: 'debug',
     ...settings,
   });
-  let time = Date.now();
   const logs = [];
   const write = line => {
     logs.push(line);
@@ -31,7 +34,7 @@ export async function startTestServer(settings = {}) {
     }
   };
   const app = await buildApp(config, {
-    clock: createClock(() => time),
+    clock: createClock(() => time.now),
     logStream: {write},
   });
   const origin = await app.listen({host: config.host, port: 0});
@@ -41,8 +44,8 @@ export async function startTestServer(settings = {}) {
     logs,
     services: app.services,
     anonymous: apiClient(origin),
-    now: () => time,
-    advance: ms => (time += ms),
+    now: () => time.now,
+    advance: ms => (time.now += ms),
     runJobs: app.services.jobs.runDue,
     makeAdmin: app.services.accounts.makeAdmin,
     async close() {
@@ -76,9 +79,12 @@ function spawnServer(env, nodeOptions) {
   });
 }
 
-/** `exhibition serve` on an empty installation. `output` is what it printed when it started. */
-export async function launchServer(settings = {}, {nodeOptions = []} = {}) {
-  const installation = await scratchInstallation();
+/** `exhibition serve` on an empty installation, or a `shared` one. `output` is what it printed when it started. */
+export async function launchServer(
+  settings = {},
+  {nodeOptions = [], shared} = {},
+) {
+  const installation = await scratchInstallation(shared);
   const env = {...process.env, ...installation.env, ...settings};
   const origin = `http://127.0.0.1:${env.PORT}`;
   let running;

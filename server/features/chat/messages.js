@@ -64,7 +64,7 @@ export function createMessages(
     text,
     fileUrl: extras?.attachment?.url ?? null,
     cardOf: extras?.card?.userId ?? null,
-    isNote: extras?.meeting ? 1 : 0,
+    isNote: extras?.meeting || extras?.call ? 1 : 0,
     extras: extras ? JSON.stringify(extras) : null,
     createdAt: clock.iso(),
   });

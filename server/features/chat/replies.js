@@ -20,6 +20,7 @@ export const message = record({
   createdAt: text,
   card: record({userId: text}),
   meeting: anyRecord,
+  call: anyRecord,
   attachment: record({url: text, name: text, type: text, sizeBytes: count}),
   product: record({
     id: text,

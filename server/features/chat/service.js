@@ -5,6 +5,7 @@ import {createInbox} from './inbox.js';
 import {createMessages} from './messages.js';
 import {createPairs} from './pairs.js';
 import {createPeerPresence} from './peerPresence.js';
+import {chatPrivacy} from './privacy.js';
 import {createReports} from './reports.js';
 import {createTeam} from './team.js';
 import {scheduleUnreadNotices} from './unreadNotices.js';
@@ -17,6 +18,7 @@ export function createChat(services) {
   const reports = createReports(services, conversations);
   scheduleUnreadNotices(services);
   return {
+    ...chatPrivacy(services),
     pairs,
     inbox,
     conversations,

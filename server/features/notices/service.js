@@ -4,6 +4,7 @@ import {MINUTE} from '@exhibition/rules/time';
 import {newestFirst} from '../../core/pages.js';
 import {rooms} from '../../core/realtime.js';
 import {scheduleDigests} from './digest.js';
+import {noticesPrivacy} from './privacy.js';
 
 const UNREAD_BEFORE_MAIL = 15 * MINUTE;
 const ROWS_AT_ONCE = 1000;
@@ -61,6 +62,7 @@ export function createNotices(services) {
   scheduleDigests(services, settingsOf);
 
   return {
+    ...noticesPrivacy(services, settingsOf),
     settingsOf,
 
     /**
