@@ -86,7 +86,12 @@ export async function buildApp(
     routerOptions: {maxParamLength: 200},
     frameworkErrors: sendError,
   });
-  const services = await createCore({config, clock, log: app.log});
+  const services = await createCore({
+    config,
+    clock,
+    log: app.log,
+    isNode: true,
+  });
   const modules = [...coreModules, ...(await loadFeatures())];
   for (const {name, createService} of modules) {
     services[name] = createService(services);
@@ -135,8 +140,10 @@ export async function buildApp(
   app.addHook('onClose', async () => {
     await Promise.all(modules.map(({name}) => services[name].close?.()));
     await services.jobs.stop();
+    await services.cluster.leave();
     services.mail.close();
     await services.db.destroy();
   });
+  await services.cluster.join();
   return app;
 }

@@ -3,6 +3,7 @@ import {program} from 'commander';
 import {isEmail, normaliseEmail} from '@exhibition/rules/text';
 import {readConfig, version} from './config.js';
 import {createClock} from './core/clock.js';
+import {exclusively} from './core/database.js';
 import {createCore} from './core/index.js';
 import {createAccounts} from './features/accounts/service.js';
 import {greeting} from './greeting.js';
@@ -12,10 +13,14 @@ async function serve() {
   // Loaded here, since no other command needs the web server.
   const {buildApp} = await import('./app.js');
   const app = await buildApp(config);
-  const {sample, jobs} = app.services;
-  const newSample = config.sampleShow ? await sample.makeOnce() : undefined;
-  await app.listen({host: config.host, port: config.port});
-  await newSample?.keep();
+  const {db, sample, jobs} = app.services;
+  // Nodes that start together make one sample show between them.
+  const newSample = await exclusively(db, 'sample', async () => {
+    const made = config.sampleShow ? await sample.makeOnce() : undefined;
+    await app.listen({host: config.host, port: config.port});
+    await made?.keep();
+    return made;
+  });
   jobs.start();
   // Under npm one Ctrl-C can arrive twice, and the second must not cut the stop short.
   let stopping;

@@ -27,6 +27,7 @@ const SETTINGS = {
   MEDIA_HOST: text('', '^[\\w.:-]*$'),
   MEDIA_PUBLIC_IP: text('', '^[\\w.:-]*$'),
   MEDIA_PORTS: text('40000-40999', '^\\d{4,5}-\\d{4,5}$'),
+  MEDIA_STREAMS: whole(0, 0),
   RTMP_PORT: whole(1935, 1, 65535),
   PUBLIC_URL: text('', '^(https?://[^/\\s?#]+/?)?$'),
   DATA_DIR: text('./data'),
@@ -41,6 +42,9 @@ const SETTINGS = {
   MAIL_FROM: text(''),
   TRUST_PROXY: text('', '^[\\da-fA-F.:/, ]*$'),
   CHAT_PER_MINUTE: whole(120, 1),
+  REQUESTS_PER_MINUTE: whole(6000, 2000),
+  UPLOAD_QUOTA_MB: whole(1024, 10),
+  METRICS_TOKEN: text('', '^(\\S{16,})?$'),
   FREE_SPACE_FLOOR_MB: whole(1024, 0),
   LOG_LEVEL: oneOf('info', 'debug', 'warn', 'error', 'silent'),
 };
@@ -52,6 +56,22 @@ function localAddress(host, port) {
   return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 }
 
+function requireAgreement(env) {
+  const [first, last] = env.MEDIA_PORTS.split('-').map(Number);
+  const problem = [
+    env.REDIS_URL &&
+      !env.DATABASE_URL &&
+      'REDIS_URL needs DATABASE_URL: several nodes cannot share SQLite',
+    Boolean(env.TURN_URL) !== Boolean(env.TURN_SECRET) &&
+      'TURN_URL and TURN_SECRET must be set together',
+    (first >= last || last > 65535) &&
+      'MEDIA_PORTS must be a rising range of ports, such as 40000-40999',
+  ].find(Boolean);
+  if (problem) {
+    throw new Error(problem);
+  }
+}
+
 /** Reads the settings from `variables`. A wrong one throws an error that names it. */
 export function readConfig(variables = process.env) {
   const env = envSchema({
@@ -59,6 +79,7 @@ export function readConfig(variables = process.env) {
     data: variables,
     env: false,
   });
+  requireAgreement(env);
   const publicUrl = new URL(env.PUBLIC_URL || localAddress(env.HOST, env.PORT));
   return {
     host: env.HOST,
@@ -66,6 +87,7 @@ export function readConfig(variables = process.env) {
     mediaHost: env.MEDIA_HOST || env.HOST,
     mediaPublicIp: env.MEDIA_PUBLIC_IP || env.MEDIA_HOST || env.HOST,
     mediaPorts: env.MEDIA_PORTS.split('-').map(Number),
+    mediaStreams: env.MEDIA_STREAMS,
     rtmpPort: env.RTMP_PORT,
     publicUrl: publicUrl.origin,
     isHttps: publicUrl.protocol === 'https:',
@@ -81,6 +103,9 @@ export function readConfig(variables = process.env) {
     mailFrom: env.MAIL_FROM || `exhibition@${publicUrl.hostname}`,
     trustProxy: env.TRUST_PROXY || false,
     chatPerMinute: env.CHAT_PER_MINUTE,
+    requestsPerMinute: env.REQUESTS_PER_MINUTE,
+    uploadQuota: env.UPLOAD_QUOTA_MB * MB,
+    metricsToken: env.METRICS_TOKEN,
     freeSpaceFloor: env.FREE_SPACE_FLOOR_MB * MB,
     logLevel: env.LOG_LEVEL,
   };

@@ -15,17 +15,29 @@ const FLAGS = [
   '--enable-unsafe-swiftshader',
 ];
 
-let launching;
+// How the browser answers a page that asks for the camera. By default it has none to give.
+const CAMERA_FLAGS = {
+  none: [],
+  allowed: ['--use-fake-ui-for-media-stream'],
+  denied: ['--use-fake-ui-for-media-stream=deny'],
+};
 
-// Each test file is a process of its own, so this makes one browser a file.
-function sharedBrowser() {
-  launching ??= findChromium().then(executablePath =>
-    chromium.launch({executablePath, args: FLAGS}),
-  );
-  return launching;
-}
+const browsers = {};
 
-after(async () => (await launching)?.close());
+// Each test file is a process of its own, so this makes one browser a file and answer.
+const sharedBrowser = camera =>
+  (browsers[camera] ??= findChromium().then(executablePath =>
+    chromium.launch({
+      executablePath,
+      args: [...FLAGS, ...CAMERA_FLAGS[camera]],
+    }),
+  ));
+
+after(() =>
+  Promise.all(
+    Object.values(browsers).map(async browser => (await browser).close()),
+  ),
+);
 
 function reportViolations() {
   document.addEventListener('securitypolicyviolation', event =>
@@ -40,10 +52,16 @@ function reportViolations() {
  * error and each breach of the content security policy, in any of its tabs.
  */
 export async function newDevice(
-  {viewport = 'phone', language = 'en-GB', zone = 'Europe/Berlin', ...options},
+  {
+    viewport = 'phone',
+    language = 'en-GB',
+    zone = 'Europe/Berlin',
+    camera = 'none',
+    ...options
+  },
   onFault,
 ) {
-  const browser = await sharedBrowser();
+  const browser = await sharedBrowser(camera);
   const context = await browser.newContext({
     viewport: VIEWPORTS[viewport] ?? viewport,
     hasTouch: viewport === 'phone',

@@ -8,9 +8,10 @@ import {
   mayUpload,
   sizeRefusal,
 } from '@exhibition/rules/files';
+import {MB} from '@exhibition/rules/limits';
 import {tidyLine} from '@exhibition/rules/text';
 import {DAY, MINUTE} from '@exhibition/rules/time';
-import {inBatches} from '../database.js';
+import {inBatches, lockRow} from '../database.js';
 import {found} from '../replies.js';
 import {readContent, refuseWith} from './content.js';
 import {createDisk} from './disk.js';
@@ -43,7 +44,7 @@ const described = ({id, type, name, sizeBytes, width, height}) => ({
 });
 
 export function createFiles(services) {
-  const {db, clock, access, bus, jobs} = services;
+  const {config, db, clock, access, bus, jobs} = services;
   const disk = createDisk(services);
   const owners = new Map([
     [UPLOADER, {canRead: (caller, file) => caller.userId === file.ownerId}],
@@ -60,6 +61,21 @@ export function createFiles(services) {
       ),
     );
     return result;
+  }
+
+  /** No one person can fill the disk for everyone else. */
+  async function requireQuota(trx, {eventId, uploaderId, sizeBytes}) {
+    await lockRow(trx, 'users', uploaderId, 'name');
+    const {used} = await trx
+      .selectFrom('files')
+      .select(({fn}) => fn.sum('sizeBytes').as('used'))
+      .where('uploaderId', '=', uploaderId)
+      .where('eventId', '=', eventId)
+      .where('ownerKind', '!=', DISCARDED)
+      .executeTakeFirst();
+    if (used + sizeBytes > config.uploadQuota) {
+      throw new Refusal('quota_reached', {megabytes: config.uploadQuota / MB});
+    }
   }
 
   async function keep({eventId, userId}, purpose, sentName, spooled) {
@@ -81,7 +97,10 @@ export function createFiles(services) {
       createdAt: clock.iso(),
     };
     // The row comes first, so that the sweep knows of whatever a crash leaves on the disk.
-    await db.insertInto('files').values(file).execute();
+    await db.transaction().execute(async trx => {
+      await requireQuota(trx, file);
+      await trx.insertInto('files').values(file).execute();
+    });
     await disk.write(file, content);
     return described(file);
   }
@@ -175,6 +194,18 @@ export function createFiles(services) {
         .where('ownerId', '=', owner.id)
         .$if(kept.length > 0, query => query.where('id', 'not in', kept))
         .execute();
+    },
+
+    /** Discards a person's photos that were never attached. After the commit, all discarded files go. */
+    async eraseFor(trx, userId) {
+      await trx
+        .updateTable('files')
+        .set({ownerKind: DISCARDED})
+        .where(eb =>
+          eb.and({ownerKind: UPLOADER, ownerId: userId, purpose: 'photo'}),
+        )
+        .execute();
+      return sweep;
     },
 
     /** The file at `key`, if `identity` may read it, with its path on the disk. */
