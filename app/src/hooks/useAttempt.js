@@ -15,7 +15,8 @@ export default function useAttempt() {
           : 'cards.swap.alreadyAsked',
       );
     }
-    return problemText(failure.fields?.code) ?? errorText(failure);
+    const {code, card} = failure.fields ?? {};
+    return problemText(code ?? card) ?? errorText(failure);
   }
 
   const attempt = promise =>

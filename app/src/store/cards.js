@@ -56,6 +56,14 @@ export const cardsApi = api
         invalidatesTags: (_reply, error) =>
           error ? [] : ['Suggestions', 'SharedCard'],
       }),
+      startCard: build.mutation({
+        query: ({eventId}) => ({
+          method: 'post',
+          url: `/events/${eventId}/card`,
+          data: {},
+        }),
+        invalidatesTags: ['OwnCard'],
+      }),
       cardCode: build.query({
         query: ({eventId}) => ({
           method: 'post',
@@ -116,6 +124,7 @@ export const cardsApi = api
 export const {
   useOwnCardQuery,
   useChangeCardMutation,
+  useStartCardMutation,
   useCardCodeQuery,
   useCardHoldersQuery,
   useSharedCardQuery,

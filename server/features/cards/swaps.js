@@ -1,7 +1,7 @@
 import {mayAskAgain} from '@exhibition/rules/cards';
 import {Refusal, invalidField} from '@exhibition/rules/errors';
 import {found} from '../../core/replies.js';
-import {involving, otherIn, withInvitation} from './rows.js';
+import {cardOf, involving, otherIn, withInvitation} from './rows.js';
 import {changeSwaps} from './swapChange.js';
 
 const MAX_REQUESTS_SHOWN = 200;
@@ -24,6 +24,15 @@ export function createSwaps(services, {ownCards, codes, consent, directory}) {
       (exhibitorId && (await isBlocked(eventId, otherId, exhibitorId)))
     ) {
       throw new Refusal('blocked');
+    }
+  }
+
+  async function requireCard({eventId, userId}, field) {
+    await ownCards.fillFor(eventId, userId);
+    if (
+      !(await cardOf(db, eventId, userId).select('userId').executeTakeFirst())
+    ) {
+      throw invalidField(field, 'card_deleted');
     }
   }
 
@@ -156,7 +165,7 @@ export function createSwaps(services, {ownCards, codes, consent, directory}) {
         .where('id', '=', id)
         .executeTakeFirst(),
     );
-    await ownCards.fillFor(caller.eventId, caller.userId);
+    await requireCard(caller, 'card');
     const otherIds = [otherIn(seen, caller.userId)].filter(Boolean);
     return withCardsOf(caller, otherIds, async change =>
       work(change, own(await change.byId(id))),
@@ -186,7 +195,7 @@ export function createSwaps(services, {ownCards, codes, consent, directory}) {
 
   return {
     async start(caller, {code, toUserId, exhibitorId, conversationId}) {
-      await ownCards.fillFor(caller.eventId, caller.userId);
+      await requireCard(caller, code ? 'code' : 'card');
       if (code) {
         return scan(caller, code);
       }

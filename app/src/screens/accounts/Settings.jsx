@@ -5,6 +5,7 @@ import ArrowRightStartOnRectangleIcon from 'react-native-heroicons/outline/Arrow
 import ArrowsRightLeftIcon from 'react-native-heroicons/outline/ArrowsRightLeftIcon';
 import KeyIcon from 'react-native-heroicons/outline/KeyIcon';
 import LanguageIcon from 'react-native-heroicons/outline/LanguageIcon';
+import UserCircleIcon from 'react-native-heroicons/outline/UserCircleIcon';
 import {LANGUAGE_NAMES} from '@exhibition/rules/languages';
 import Slot from '../../components/Slot';
 import Avatar from '../../components/ui/Avatar';
@@ -14,15 +15,20 @@ import SettingsGroup from '../../components/ui/SettingsGroup';
 import SettingsRow from '../../components/ui/SettingsRow';
 import Text from '../../components/ui/Text';
 import useCurrentEvent from '../../hooks/useCurrentEvent';
+import useFileSource from '../../hooks/useFileSource';
 import useSession from '../../hooks/useSession';
 import {colors, space} from '../../theme';
+import BlockedRow from '../privacy/BlockedRow';
+import DataRows from '../privacy/DataRows';
 import LanguageSheet from './LanguageSheet';
+import useProfileCard from './useProfileCard';
 import useSignOut from './useSignOut';
 
 function Identity({name, email}) {
+  const photo = useFileSource(useProfileCard().data?.photoUrl, 'thumb');
   return (
     <View style={styles.identity}>
-      <Avatar name={name || email} color={colors.raised} />
+      <Avatar name={name || email} uri={photo?.uri} color={colors.raised} />
       <View style={styles.names}>
         {Boolean(name) && (
           <Text userText variant="subheading" color="onPrimary">
@@ -64,6 +70,11 @@ export default function Settings({navigation}) {
         <Slot name="settingsRows" />
       </SettingsGroup>
       <SettingsGroup title={t('accounts.settings.account')}>
+        <SettingsRow
+          icon={UserCircleIcon}
+          label={t('accounts.profile.title')}
+          onPress={() => navigation.navigate('Profile')}
+        />
         {current && (
           <SettingsRow
             icon={ArrowsRightLeftIcon}
@@ -83,6 +94,10 @@ export default function Settings({navigation}) {
           label={t('accounts.signOut')}
           onPress={signOut}
         />
+      </SettingsGroup>
+      <SettingsGroup title={t('privacy.title')}>
+        {current && <BlockedRow />}
+        <DataRows />
       </SettingsGroup>
       <LanguageSheet visible={isChoosing} onClose={() => setChoosing(false)} />
     </Screen>

@@ -44,5 +44,11 @@ export const settingsScreens = [
     title: 'accounts.settings.title',
     load: () => import('./Settings'),
   },
+  {
+    name: 'Profile',
+    path: 'settings/profile',
+    title: 'accounts.profile.title',
+    load: () => import('./Profile'),
+  },
   passwordScreen,
 ];

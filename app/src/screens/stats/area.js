@@ -1,1 +1,20 @@
-export default {};
+import ChartBarIcon from 'react-native-heroicons/outline/ChartBarIcon';
+
+export default {
+  screens: [
+    {
+      name: 'Stats',
+      path: 'stats',
+      title: 'stats.title',
+      load: () => import('./Stats'),
+    },
+  ],
+  menu: [
+    {
+      title: 'stats.title',
+      icon: ChartBarIcon,
+      screen: 'Stats',
+      roles: ['exhibitor', 'organiser'],
+    },
+  ],
+};

@@ -16,6 +16,7 @@ import Columns from '../parts/Columns';
 import SaveCardButton from '../parts/SaveCardButton';
 import CardCode from './CardCode';
 import Holders from './Holders';
+import NoCard from './NoCard';
 import Sharing from './Sharing';
 
 export default function MyCard() {
@@ -45,6 +46,9 @@ export default function MyCard() {
     </CardFace>
   );
 
+  if (query.error?.error === 'not_found') {
+    return <NoCard />;
+  }
   return (
     <QueryState query={query} skeleton="cards">
       {card => (
