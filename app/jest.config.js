@@ -32,6 +32,7 @@ module.exports = {
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
   moduleNameMapper: {
+    '^@exhibition/hall/dist/page.json$': '<rootDir>/testing/hallPage.json',
     '^@react-native-vector-icons/material-design-icons$':
       '<rootDir>/src/platform/paperIcons.jsx',
   },

@@ -21,13 +21,15 @@ const jsxInLibraries = {
   },
 };
 
-/** As on the real server, every address under /console is the console's page. */
-const consoleAddresses = {
-  name: 'console-addresses',
+/** As on the real server, every address under /console or /vr is that client's page. */
+const clientAddresses = {
+  name: 'client-addresses',
   configureServer({middlewares}) {
     middlewares.use((request, response, next) => {
-      if (/^\/console(\/[^.?]*)?(\?|$)/.test(request.url)) {
-        request.url = '/console/index.html';
+      const [, client] =
+        /^\/(console|vr)(\/[^.?]*)?(\?|$)/.exec(request.url) ?? [];
+      if (client) {
+        request.url = `/${client}/index.html`;
       }
       next();
     });
@@ -65,7 +67,7 @@ const precompress = {
 module.exports = defineConfig(({command}) => ({
   root: here('web'),
   cacheDir: here('node_modules/.vite'),
-  plugins: [jsxInLibraries, react(), consoleAddresses, precompress],
+  plugins: [jsxInLibraries, react(), clientAddresses, precompress],
   define: {
     __DEV__: String(command === 'serve'),
     global: 'globalThis',
@@ -91,7 +93,13 @@ module.exports = defineConfig(({command}) => ({
   optimizeDeps: {
     rolldownOptions: {resolve: {extensions}, moduleTypes: {'.js': 'jsx'}},
   },
-  server: {proxy: {'/api': server, '/socket.io': {target: server, ws: true}}},
+  server: {
+    proxy: {
+      '/api': server,
+      '/hall3d': server,
+      '/socket.io': {target: server, ws: true},
+    },
+  },
   build: {
     outDir,
     emptyOutDir: false,
@@ -105,6 +113,7 @@ module.exports = defineConfig(({command}) => ({
       input: {
         client: here('web/index.html'),
         console: here('web/console/index.html'),
+        vr: here('web/vr/index.html'),
       },
     },
   },

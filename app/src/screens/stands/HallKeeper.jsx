@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import useCurrentEvent from '../../hooks/useCurrentEvent';
 import {visitLog} from '../../services/visitLog';
+import {decideView} from '../../store/hallView';
 import {useSavedQuery} from '../../store/stands';
 import {watchHall} from '../../store/standWatching';
 import useHall from './useHall';
@@ -19,5 +20,8 @@ export default function HallKeeper() {
     [dispatch, eventId, language],
   );
   useEffect(() => visitLog.keepSending(), []);
+  useEffect(() => {
+    dispatch(decideView());
+  }, [dispatch]);
   return null;
 }

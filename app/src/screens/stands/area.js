@@ -1,4 +1,5 @@
 import BuildingStorefrontIcon from 'react-native-heroicons/outline/BuildingStorefrontIcon';
+import EyeSlashIcon from 'react-native-heroicons/outline/EyeSlashIcon';
 import HeartIcon from 'react-native-heroicons/outline/HeartIcon';
 import SolidBuildingStorefrontIcon from 'react-native-heroicons/solid/BuildingStorefrontIcon';
 import {editorMenu, editorScreens} from './editor/screens';
@@ -37,6 +38,9 @@ export default {
   menu: [
     ...editorMenu,
     {title: 'stands.saved.title', icon: HeartIcon, screen: 'Saved'},
+  ],
+  notices: [
+    {kind: 'stands_unpublished', icon: EyeSlashIcon, path: () => '/my-stand'},
   ],
   background: [HallKeeper],
 };

@@ -1,14 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import BuildingStorefrontIcon from 'react-native-heroicons/outline/BuildingStorefrontIcon';
+import {StyleSheet, View} from 'react-native';
 import {QUERY_LENGTH} from '@exhibition/rules/standSearch';
 import TabHeader from '../../components/TabHeader';
 import QueryState from '../../components/ui/QueryState';
 import Screen from '../../components/ui/Screen';
 import {space} from '../../theme';
 import MyStandPrompt from './editor/MyStandPrompt';
+import DrawingNotice from './hall/DrawingNotice';
+import {emptyHall} from './hall/emptyHall';
 import Listing from './hall/Listing';
-import {SearchText, SearchTextBox} from './hall/SearchText';
+import SearchAndView from './hall/SearchAndView';
+import {SearchText} from './hall/SearchText';
 import useHall from './useHall';
 import useWays from './useWays';
 
@@ -25,16 +27,14 @@ export default function Hall() {
       <Screen
         scroll={false}
         background="surface"
-        header={<TabHeader search={search} Search={SearchTextBox} />}>
+        header={
+          <View style={styles.header}>
+            <TabHeader search={search} Search={SearchAndView} />
+          </View>
+        }>
         <MyStandPrompt style={styles.prompt} />
-        <QueryState
-          query={query}
-          skeleton="cards"
-          empty={{
-            icon: BuildingStorefrontIcon,
-            title: t('stands.hall.empty'),
-            hint: t('stands.hall.emptyHint'),
-          }}>
+        <DrawingNotice style={styles.prompt} />
+        <QueryState query={query} skeleton="cards" empty={emptyHall(t)}>
           {hall => (
             <Listing hall={hall} categoryNames={categoryNames} ways={ways} />
           )}
@@ -45,5 +45,7 @@ export default function Hall() {
 }
 
 const styles = StyleSheet.create({
-  prompt: {marginTop: space.md, marginHorizontal: space.lg},
+  // The 3D hall reaches up behind these.
+  header: {zIndex: 1},
+  prompt: {zIndex: 1, marginTop: space.md, marginHorizontal: space.lg},
 });

@@ -20,9 +20,6 @@ export const BestResultsContext = createContext(null);
 export default function BestResults() {
   const {t} = useTranslation();
   const best = useContext(BestResultsContext);
-  if (!best) {
-    return null;
-  }
   const {stands, products, categoryNames, ways} = best;
 
   const shelfAfter = Math.min(ROWS_BEFORE_PRODUCTS, stands.length) - 1;
@@ -48,7 +45,7 @@ export default function BestResults() {
         categoryNames={categoryNames}
         onChange={best.onFilter}
       />
-      {best.hasFailed && (
+      {best.hasFailed && best.count !== undefined && (
         <Text color="muted">{t('stands.hall.namesOnly')}</Text>
       )}
       {stands.map((stand, place) => (
@@ -56,13 +53,13 @@ export default function BestResults() {
         <Fragment key={place}>
           <ResultRow
             stand={stand}
-            categoryName={categoryNames.get(stand.category)}
+            categoryName={categoryNames.get(stand?.category)}
             onOpen={ways.toStand}
           />
           {place === shelfAfter && shelf}
         </Fragment>
       ))}
-      {stands.length === 0 &&
+      {best.count === 0 &&
         (best.isWaiting ? (
           <Text color="muted">{t('stands.hall.searching')}</Text>
         ) : (

@@ -1,4 +1,4 @@
-import {memo, useMemo} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import FunnelIcon from 'react-native-heroicons/outline/FunnelIcon';
@@ -24,17 +24,12 @@ export default memo(function Browse({
 }) {
   const {t} = useTranslation();
   const isWide = useWide();
-  const categories = useMemo(() => {
-    const inUse = new Set(hall.items.map(stand => stand.category));
-    return [...categoryNames]
-      .filter(([id]) => inUse.has(id))
-      .map(([value, label]) => ({value, label}));
-  }, [hall.items, categoryNames]);
 
   const header = (
     <View style={styles.header}>
       <FilterPills
-        categories={categories}
+        stands={hall.items}
+        categoryNames={categoryNames}
         filters={filters}
         onChange={onFilter}
       />

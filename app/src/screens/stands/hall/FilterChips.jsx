@@ -5,17 +5,17 @@ import Text from '../../../components/ui/Text';
 import {space} from '../../../theme';
 import {NO_FILTERS, SWITCHES} from './filters';
 
-/** How many stands are listed, and the filters that narrow them. */
+/** How many stands are listed, and the filters that narrow them. Blank without a `count`. */
 export default function FilterChips({count, filters, categoryNames, onChange}) {
   const {t} = useTranslation();
   const applied = [
     {name: 'category', label: categoryNames.get(filters.category)},
     ...SWITCHES.map(({name, title}) => ({name, label: t(title)})),
-  ].filter(({name}) => filters[name]);
+  ].filter(({name}) => filters[name] && count !== undefined);
   return (
     <View style={styles.row}>
       <Text heading={2} aria-live="polite" variant="rowTitle" weight={700}>
-        {t('stands.hall.count', {count})}
+        {count === undefined ? ' ' : t('stands.hall.count', {count})}
       </Text>
       {applied.map(({name, label}) => (
         <Chip

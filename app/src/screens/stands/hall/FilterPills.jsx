@@ -1,11 +1,12 @@
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import Icon from '../../../components/ui/Icon';
 import Pills from '../../../components/ui/Pills';
 import Tappable from '../../../components/ui/Tappable';
 import Text from '../../../components/ui/Text';
 import useWide from '../../../hooks/useWide';
-import {colors, radii, sizes, space} from '../../../theme';
+import {colors, radii, shadows, sizes, space} from '../../../theme';
 import {SWITCHES} from './filters';
 
 function SwitchPill({label, icon, isOn, onPress}) {
@@ -25,42 +26,72 @@ function SwitchPill({label, icon, isOn, onPress}) {
   );
 }
 
-/** The categories, as options, and under them the switches. */
-export default function FilterPills({categories, filters, onChange}) {
+/** The categories that `stands` have, and under them the switches. `floating` is one row for over the 3D hall. */
+export default function FilterPills({
+  stands,
+  categoryNames,
+  filters,
+  onChange,
+  floating,
+}) {
   const {t} = useTranslation();
   const isWide = useWide();
-  const pills = (
+  const categories = useMemo(() => {
+    const inUse = new Set(stands.map(stand => stand.category));
+    return [...categoryNames]
+      .filter(([id]) => inUse.has(id))
+      .map(([value, label]) => ({value, label}));
+  }, [stands, categoryNames]);
+
+  const scrolls = !isWide && !floating;
+  const pills = categories.length > 0 && (
     <Pills
       label={t('stands.hall.category')}
       options={[{value: null, label: t('stands.hall.all')}, ...categories]}
       value={filters.category}
       onChange={category => onChange({...filters, category})}
-      scroll={!isWide}
-      style={!isWide && styles.inset}
+      scroll={!isWide || floating}
+      style={scrolls && styles.inset}
     />
   );
-  return (
+  const switches = SWITCHES.map(({name, title, icon}) => (
+    <SwitchPill
+      key={name}
+      label={t(title)}
+      icon={icon}
+      isOn={filters[name]}
+      onPress={() => onChange({...filters, [name]: !filters[name]})}
+    />
+  ));
+  return floating ? (
+    <View style={styles.capsule}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.row}>
+        {pills}
+        {switches}
+      </ScrollView>
+    </View>
+  ) : (
     <View style={styles.filters}>
-      {categories.length > 0 && (
-        <View style={!isWide && styles.bleeding}>{pills}</View>
-      )}
-      <View style={styles.switches}>
-        {SWITCHES.map(({name, title, icon}) => (
-          <SwitchPill
-            key={name}
-            label={t(title)}
-            icon={icon}
-            isOn={filters[name]}
-            onPress={() => onChange({...filters, [name]: !filters[name]})}
-          />
-        ))}
-      </View>
+      {pills && <View style={scrolls && styles.bleeding}>{pills}</View>}
+      <View style={styles.switches}>{switches}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   filters: {gap: space.sm},
+  capsule: {
+    maxWidth: '100%',
+    overflow: 'hidden',
+    borderRadius: radii.header,
+    backgroundColor: colors.surface,
+    ...shadows.raised,
+  },
+  row: {gap: space.sm, padding: space.xs},
   bleeding: {marginHorizontal: -space.lg},
   inset: {paddingHorizontal: space.lg},
   switches: {

@@ -1,15 +1,19 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {indexStands} from '@exhibition/rules/standSearch';
+import {IN_3D, selectHallView} from '../../../store/hallView';
 import {colors} from '../../../theme';
+import Floor from '../floor/Floor';
 import Browse from './Browse';
 import {NO_FILTERS} from './filters';
 import Results from './Results';
 import {useSearchText} from './SearchText';
 import useFilteredStands from './useFilteredStands';
 
-/** The hall's stands: cards to browse, or what the search finds. The filters apply to both. */
+/** The hall's stands: in 3D, as cards to browse, or as the search finds them. The filters apply to all. */
 export default function Listing({hall, categoryNames, ways}) {
+  const view = useSelector(selectHallView);
   const [chosen, setChosen] = useState(NO_FILTERS);
   // An organiser can delete the category that is chosen.
   const filters = useMemo(
@@ -23,30 +27,34 @@ export default function Listing({hall, categoryNames, ways}) {
     [stands, hall.categories],
   );
   const shared = {categoryNames, filters, onFilter: setChosen, ways};
+  if (view === IN_3D) {
+    return <Floor hall={hall} index={index} {...shared} />;
+  }
   return (
-    <Layers
-      browse={<Browse hall={hall} stands={stands} {...shared} />}
-      results={<Results index={index} {...shared} />}
-    />
+    view && (
+      <Layers
+        browse={<Browse hall={hall} stands={stands} {...shared} />}
+        results={<Results index={index} {...shared} />}
+      />
+    )
   );
 }
 
 /** Both lists stay mounted and laid out, so the first key is quick and the cards keep their place. */
 function Layers({browse, results}) {
   const [isSearching] = useSearchText(text => text.trim() !== '');
+  // The results are drawn first, and the cards put away after them.
+  const isCovered = useDeferredValue(isSearching) && isSearching;
   return (
     <View style={styles.fill}>
       <View
-        aria-hidden={isSearching}
-        style={[styles.fill, isSearching && styles.covered]}>
+        aria-hidden={isCovered}
+        style={[styles.layer, isCovered && styles.covered]}>
         {browse}
       </View>
       <View
         aria-hidden={!isSearching}
-        style={[
-          StyleSheet.absoluteFill,
-          isSearching ? styles.cover : styles.behind,
-        ]}>
+        style={[styles.layer, !isSearching && styles.behind]}>
         {results}
       </View>
     </View>
@@ -55,8 +63,14 @@ function Layers({browse, results}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  layer: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.surface,
+    // A change inside a layer then lays out nothing around it.
+    ...Platform.select({web: {contain: 'strict'}}),
+  },
   // A browser then neither paints the cards nor tabs through them.
   covered: Platform.select({web: {contentVisibility: 'hidden'}, default: {}}),
-  cover: {backgroundColor: colors.surface},
   behind: {zIndex: -1},
 });

@@ -1,5 +1,5 @@
 // StandRow in plain elements, which a browser draws in a fraction of the time. Keep the two alike.
-import {memo, useState} from 'react';
+import {memo, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {initialsOf} from '../../../components/ui/Avatar';
 import {textStyle} from '../../../components/ui/textStyle';
@@ -7,6 +7,9 @@ import {colors, radii, space} from '../../../theme';
 import useStandSummary from '../parts/useStandSummary';
 
 const LOGO_SIZE = 50;
+
+// A space that gives an empty line its height.
+const BLANK = '\u00a0';
 
 function Words({text, variant, weight, style}) {
   const font = textStyle(text, variant, weight);
@@ -26,48 +29,62 @@ function OnlineDot() {
   );
 }
 
+function Logo({uri, name}) {
+  const [failed, setFailed] = useState(null);
+  // Asking for a picture takes time, which the words should not wait for.
+  const asked = useDeferredValue(uri);
+  if (name && (!uri || uri === failed)) {
+    return (
+      <span aria-hidden style={styles.disc}>
+        <Words
+          text={initialsOf(name)}
+          variant="body"
+          weight={700}
+          style={styles.initials}
+        />
+      </span>
+    );
+  }
+  return (
+    <span style={styles.logo}>
+      {uri && uri === asked && (
+        <img
+          src={uri}
+          alt=""
+          decoding="async"
+          draggable={false}
+          onError={() => setFailed(uri)}
+          style={styles.picture}
+        />
+      )}
+    </span>
+  );
+}
+
+/** Without a `stand` it is an empty row that waits for one. */
 export default memo(function ResultRow({stand, categoryName, onOpen}) {
   const {logo, detail, isStaffed} = useStandSummary(stand, categoryName);
-  const [failedLogo, setFailedLogo] = useState(null);
   const [isPressed, setPressed] = useState(false);
   return (
     <button
       type="button"
       data-tappable
+      tabIndex={stand ? 0 : -1}
       onClick={() => onOpen(stand.id)}
       onPointerDown={() => setPressed(true)}
       onPointerUp={() => setPressed(false)}
       onPointerLeave={() => setPressed(false)}
       style={isPressed ? {...styles.row, ...styles.pressed} : styles.row}>
-      {logo && logo !== failedLogo ? (
-        <img
-          src={logo}
-          alt=""
-          loading="lazy"
-          decoding="async"
-          draggable={false}
-          onError={() => setFailedLogo(logo)}
-          style={styles.logo}
-        />
-      ) : (
-        <span aria-hidden style={{...styles.logo, ...styles.disc}}>
-          <Words
-            text={initialsOf(stand.companyName)}
-            variant="body"
-            weight={700}
-            style={styles.initials}
-          />
-        </span>
-      )}
+      <Logo uri={logo} name={stand?.companyName} />
       {isStaffed && <OnlineDot />}
       <span style={styles.words}>
         <Words
-          text={stand.companyName}
+          text={stand?.companyName ?? BLANK}
           variant="rowTitle"
           style={styles.title}
         />
         <Words
-          text={detail}
+          text={detail || BLANK}
           variant="pill"
           weight={400}
           style={styles.detail}
@@ -76,6 +93,14 @@ export default memo(function ResultRow({stand, categoryName, onOpen}) {
     </button>
   );
 });
+
+const circle = {
+  flex: 'none',
+  width: LOGO_SIZE,
+  height: LOGO_SIZE,
+  borderRadius: radii.pill,
+  backgroundColor: colors.chip,
+};
 
 const styles = {
   row: {
@@ -92,15 +117,10 @@ const styles = {
     cursor: 'pointer',
   },
   pressed: {backgroundColor: colors.pressed},
-  logo: {
-    flex: 'none',
-    width: LOGO_SIZE,
-    height: LOGO_SIZE,
-    borderRadius: radii.pill,
-    objectFit: 'cover',
-    boxShadow: `0 0 0 1px ${colors.chip}`,
-  },
+  logo: circle,
+  picture: {...circle, display: 'block', objectFit: 'cover'},
   disc: {
+    ...circle,
     display: 'grid',
     placeItems: 'center',
     backgroundColor: colors.primary,

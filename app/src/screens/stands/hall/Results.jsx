@@ -1,5 +1,5 @@
 import {memo, useMemo} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, Platform, StyleSheet} from 'react-native';
 import {useColumnStyle} from '../../../components/ui/screenWidth';
 import useBottomInset from '../../../hooks/useBottomInset';
 import useWide from '../../../hooks/useWide';
@@ -12,6 +12,10 @@ import useMatches from './useMatches';
 
 // Only these are drawn while typing, so that a key press is answered at once.
 const FIRST_ROWS = {narrow: 4, wide: 6};
+
+// A browser fills a row much sooner than it makes one, so empty ones wait there for the first key.
+const waitingRows = count =>
+  Array.from({length: Platform.OS === 'web' ? count : 0});
 
 /** The stands after the best, which are in its header. A key press does not draw it again. */
 const List = memo(function List({stands, categoryNames, ways}) {
@@ -66,8 +70,8 @@ export default function Results({
 
   const best = {
     ...matches,
-    stands: stands.slice(0, firstRows),
-    count: stands.length,
+    stands: query ? stands.slice(0, firstRows) : waitingRows(firstRows),
+    count: query ? stands.length : undefined,
     categoryNames,
     filters,
     onFilter,
@@ -75,7 +79,7 @@ export default function Results({
     ways,
   };
   return (
-    <BestResultsContext value={query ? best : null}>
+    <BestResultsContext value={best}>
       <List stands={rest} categoryNames={categoryNames} ways={ways} />
     </BestResultsContext>
   );

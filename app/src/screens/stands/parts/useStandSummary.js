@@ -7,8 +7,10 @@ import useThumbnail from './useThumbnail';
 export default function useStandSummary(stand, categoryName) {
   const thumbnail = useThumbnail();
   return {
-    logo: thumbnail(stand.logoUrl),
-    detail: [categoryName, positionLabel(stand)].filter(Boolean).join(' · '),
-    isStaffed: useSelector(state => selectStaffCounts(state)[stand.id] > 0),
+    logo: thumbnail(stand?.logoUrl),
+    detail: [categoryName, stand && positionLabel(stand)]
+      .filter(Boolean)
+      .join(' · '),
+    isStaffed: useSelector(state => selectStaffCounts(state)[stand?.id] > 0),
   };
 }

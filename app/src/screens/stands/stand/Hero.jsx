@@ -1,15 +1,19 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {readableTextOn} from '@exhibition/rules/colours';
 import Text from '../../../components/ui/Text';
+import {IN_3D, selectHallView} from '../../../store/hallView';
 import {radii, shadows, space} from '../../../theme';
 import SharpPicture from '../parts/SharpPicture';
+import Booth from './Booth';
 
 /** How much of the hero's foot the profile card covers. */
 export const OVERLAP = 56;
 
 /** The stand as a flat card: a wall in its first colour, a floor in its second, and its banner or name. */
-export default function Hero({stand, isSpread}) {
+function FlatHero({stand, isSpread}) {
   const {t} = useTranslation();
   const {companyName, bannerUrl, colorPrimary, colorSecondary} = stand;
   return (
@@ -41,7 +45,26 @@ export default function Hero({stand, isSpread}) {
   );
 }
 
+/** The booth in 3D where the hall is, and otherwise, or if its model fails, the flat card. */
+export default function Hero({stand, isSpread}) {
+  const view = useSelector(selectHallView);
+  const [broken, setBroken] = useState([]);
+  if (view !== IN_3D || broken.includes(stand.template)) {
+    return <FlatHero stand={stand} isSpread={isSpread} />;
+  }
+  return (
+    <View style={[styles.booth, isSpread ? styles.tall : styles.rounded]}>
+      <Booth
+        stand={stand}
+        onLoadError={({template}) => setBroken(known => [...known, template])}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  booth: {height: 360, overflow: 'hidden'},
+  tall: {height: 420},
   hero: {
     alignItems: 'center',
     overflow: 'hidden',

@@ -10,6 +10,7 @@ import useFileSource from '../../../hooks/useFileSource';
 import {colors, radii, space} from '../../../theme';
 import Actions from './Actions';
 import {OVERLAP} from './Hero';
+import ShowInHall from './ShowInHall';
 
 const LOGO = 88;
 
@@ -41,6 +42,7 @@ export default function Profile({
               label={t('stands.hall.online', {number: staffOnline})}
             />
           )}
+          {ways && <ShowInHall stand={stand} ways={ways} />}
         </View>
       </View>
       <View style={isSpread && styles.side}>
@@ -65,7 +67,7 @@ const styles = StyleSheet.create({
   },
   words: {gap: space.sm},
   grow: {flex: 1},
-  tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  tags: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6},
   centred: {justifyContent: 'center'},
   side: {width: 400},
 });

@@ -1,0 +1,1 @@
+export const totalMemory = 4 * 2 ** 30;
