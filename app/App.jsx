@@ -17,13 +17,14 @@ async function prepare() {
   return {probe: true};
 }
 
-function Running({probe}) {
+function Running({probe, Screens}) {
   useRestartPrompt();
   useEffect(() => startStore({probe}), [probe]);
-  return <Navigation />;
+  return <Screens />;
 }
 
-export default function App() {
+/** The VR client passes `Screens` of its own. */
+export default function App({Screens = Navigation}) {
   const [options, setOptions] = useState();
   useEffect(() => {
     prepare().then(setOptions);
@@ -33,7 +34,7 @@ export default function App() {
     Boolean(options) && (
       <Provider store={store}>
         <AppFrame>
-          <Running {...options} />
+          <Running {...options} Screens={Screens} />
         </AppFrame>
       </Provider>
     )

@@ -1,4 +1,5 @@
 import {string} from 'yup';
+import {isFormats} from './formats.js';
 import {PASSWORD_LENGTH, TEXT_LIMITS} from './limits.js';
 import {
   checked,
@@ -49,5 +50,8 @@ export const refreshInput = shape({refreshToken: line(200)});
 export const profileInput = shape({
   name: filled(line(TEXT_LIMITS.personName)),
   locale: language(),
+  formats: filled(checked(string(), 'invalid', isFormats)),
   timezone: zone(),
+  zoneChosen: flag(),
+  deviceZone: zone(),
 });

@@ -14,7 +14,7 @@ import {
   shape,
   tidied,
 } from './schema.js';
-import {tidyLine} from './text.js';
+import {plainDigits, tidyLine} from './text.js';
 import {DAY, MINUTE, toMillis} from './time.js';
 
 export const CARD_LIMITS = {title: 120, phone: 40, interests: 10, note: 2000};
@@ -33,14 +33,12 @@ const cardLine = max =>
     max,
   );
 
-// Arabic and Persian digits, whose last hex digit is their value.
-const LOCAL_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
-
 /** A phone number as typed, but with the digits and signs that a dialler knows. */
 export const tidyPhone = typed =>
-  tidyLine(withoutDirectionMarks(typed).normalize('NFKC'))
-    .replace(LOCAL_DIGITS, digit => String(digit.charCodeAt(0) % 16))
-    .replace(/[\u2010-\u2015\u2212\u30fc]/g, '-');
+  tidyLine(plainDigits(withoutDirectionMarks(typed)).normalize('NFKC')).replace(
+    /[\u2010-\u2015\u2212\u30fc]/g,
+    '-',
+  );
 
 const PHONE = /^(\(?\+?[\d ()./-]+?)(?: ?(?:x|ext\.?) ?(\d+))?$/i;
 

@@ -15,6 +15,7 @@ import {
   countCharacters,
   isEmail,
   normaliseEmail,
+  plainDigits,
   tidyLine,
   tidyText,
 } from './text.js';
@@ -98,7 +99,14 @@ export const id = () => string().uuid();
 
 export const flag = () => boolean();
 
-export const integer = () => number().integer();
+export const integer = () =>
+  number()
+    .transform((value, typed) =>
+      Number.isNaN(value) && typeof typed === 'string' && typed.trim()
+        ? Number(plainDigits(typed))
+        : value,
+    )
+    .integer();
 
 export const choice = values => string().oneOf(values);
 

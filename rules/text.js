@@ -18,6 +18,17 @@ export const tidyText = text =>
 /** As `tidyText`, for a name or title, where any run of white space is one space. */
 export const tidyLine = text => tidyText(text).replace(/[^\S\u3000]+/g, ' ');
 
+// Arabic, Persian, Devanagari and full-width digits.
+const ZEROS = [0x0660, 0x06f0, 0x0966, 0xff10];
+const LOCAL_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\uff10-\uff19]/g;
+
+/** The same text with 0 to 9 for the digits that a local keyboard types. */
+export const plainDigits = text =>
+  text.replace(LOCAL_DIGITS, digit => {
+    const code = digit.charCodeAt(0);
+    return String(code - ZEROS.find(zero => code < zero + 10));
+  });
+
 // Spreadsheets and right-to-left keyboards leave these around addresses, unseen.
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 

@@ -1,6 +1,7 @@
 // The one time module. Offsets come from a bundled zone table and never from the engine,
 // whose data differs between Node, browsers and phones. `Intl` only spells the result.
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
+import {perReader} from './formats.js';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -69,21 +70,25 @@ const STYLES = {
   longDate: {weekday: 'long', year: 'numeric', month: 'long', day: 'numeric'},
   weekday: {weekday: 'long'},
 };
-const formatters = new Map();
 
-/** `style` is a key of STYLES. */
-export function formatInstant(instant, {zone, language}, style = 'dateTime') {
-  const key = `${language} ${style}`;
-  if (!formatters.has(key)) {
-    const options = {...STYLES[style], timeZone: 'UTC'};
-    formatters.set(key, new Intl.DateTimeFormat(language, options));
-  }
-  return formatters.get(key).format(shifted(instant, zone));
-}
+const dateFormat = perReader(
+  ({locale, hourCycle}, style) =>
+    new Intl.DateTimeFormat(locale, {
+      ...STYLES[style],
+      ...(hourCycle && {hourCycle}),
+      // Days are grouped and picked in this calendar, whichever one a region prefers.
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    }),
+);
+
+/** `reader` is `{zone, language, formats?}`, and `style` a key of STYLES. */
+export const formatInstant = (instant, reader, style = 'dateTime') =>
+  dateFormat(reader, style).format(shifted(instant, reader.zone));
 
 /** A calendar date is the same day everywhere, so no zone applies. */
-export const formatCalendarDate = (date, language, style = 'date') =>
-  formatInstant(`${date}T00:00Z`, {zone: 'UTC', language}, style);
+export const formatCalendarDate = (date, reader, style = 'date') =>
+  formatInstant(`${date}T00:00Z`, {...reader, zone: 'UTC'}, style);
 
 /** `UTC+5:30`, or plain `UTC`. */
 export function offsetLabel(instant, zone) {
@@ -96,10 +101,29 @@ export function offsetLabel(instant, zone) {
   return `UTC${offset < 0 ? '−' : '+'}${hours}${minutes ? `:${minutes}` : ''}`;
 }
 
-/** `Berlin, UTC+2`: names the zone in which a time is shown. */
-export function zoneLabel(instant, zone) {
-  const offset = offsetLabel(instant, zone);
+const placesByLanguage = new Map();
+
+/** Takes a language's `zones.json`: each zone's `[city, country?]`. */
+export const addPlaces = (language, places) =>
+  placesByLanguage.set(language, places);
+
+/** `{city, country?}` in `language`. A zone such as `UTC` has neither. */
+export function placeOf(zone, language) {
   const isPlace = zone.includes('/') && !zone.startsWith('Etc/');
-  const place = zone.split('/').pop().replace(/_/g, ' ');
-  return isPlace ? `${place}, ${offset}` : offset;
+  const [city, country] =
+    placesByLanguage.get(language)?.[zone] ??
+    (isPlace ? [zone.split('/').pop().replace(/_/g, ' ')] : []);
+  return {city, country};
 }
+
+const COMMAS = {ar: '، ', ja: '、', 'zh-Hans': '，'};
+
+/** `Berlin, UTC+2`: names the zone in which a time is shown. */
+export const zoneLabel = (instant, zone, language) =>
+  [placeOf(zone, language).city, offsetLabel(instant, zone)]
+    .filter(Boolean)
+    .join(COMMAS[language] ?? ', ');
+
+/** `18 May 2027, 19:00 (Berlin, UTC+2)`, for text that is read away from the app. */
+export const formatInZone = (instant, reader, style) =>
+  `${formatInstant(instant, reader, style)} (${zoneLabel(instant, reader.zone, reader.language)})`;

@@ -87,7 +87,10 @@ test('zones are named with their offset', () => {
 });
 
 test('a calendar date is never shifted', () => {
-  assert.equal(formatCalendarDate('2027-01-01', 'de'), '1. Jan. 2027');
+  assert.equal(
+    formatCalendarDate('2027-01-01', {language: 'de'}),
+    '1. Jan. 2027',
+  );
 });
 
 test('an instant needs a real date and an offset', () => {

@@ -6,6 +6,7 @@ export function resetDevice() {
     keychain: new Map(),
     language: 'en-GB',
     zone: 'Europe/Berlin',
+    uses24Hours: true,
     hasSignal: true,
   });
 }

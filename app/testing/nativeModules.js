@@ -24,6 +24,7 @@ jest.mock('react-native-keychain', () => ({
 jest.mock('react-native-localize', () => ({
   getLocales: () => [{languageTag: mockDevice.language}],
   getTimeZone: () => mockDevice.zone,
+  uses24HourClock: () => mockDevice.uses24Hours,
 }));
 
 jest.mock('expo-image', () => {

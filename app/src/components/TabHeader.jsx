@@ -4,6 +4,7 @@ import NotLiveBanner from './NotLiveBanner';
 import OfflineStrip from './OfflineStrip';
 import Slot from './Slot';
 import Masthead from './ui/Masthead';
+import ZoneNotice from './ZoneNotice';
 
 /**
  * The top of a tab: the menu, the event's name and the areas' buttons, then the offline strip
@@ -21,6 +22,8 @@ export default function TabHeader({offlineMessage, ...props}) {
       />
       <OfflineStrip message={offlineMessage} />
       <NotLiveBanner />
+      <ZoneNotice />
+      <Slot name="headerStrips" />
     </>
   );
 }

@@ -7,24 +7,29 @@ import {
   offsetMinutes,
   zoneLabel,
 } from '@exhibition/rules/time';
-import {deviceZone} from '../platform/locale';
+import useFormats from './useFormats';
+import useViewerZone from './useViewerZone';
 
 /** Times in the viewer's language and zone, or in `otherZone`. Styles are those of rules/time.js. */
 export default function useTime(otherZone) {
-  const {t, i18n} = useTranslation();
-  const {language} = i18n;
-  const zone = otherZone ?? deviceZone();
+  const {t} = useTranslation();
+  const {reader} = useFormats();
+  const viewer = useViewerZone();
+  const zone = otherZone ?? viewer.zone;
 
   return useMemo(() => {
-    const format = (instant, style) =>
-      formatInstant(instant, {zone, language}, style);
+    const {language} = reader;
+    const formatIn = (where, instant, style) =>
+      formatInstant(instant, {...reader, zone: where}, style);
+    const format = (instant, style) => formatIn(zone, instant, style);
     return {
       zone,
       language,
       format,
-      formatDate: (date, style) => formatCalendarDate(date, language, style),
+      formatIn,
+      formatDate: (date, style) => formatCalendarDate(date, reader, style),
       dayOf: instant => dayOf(instant, zone),
-      zoneLabel: instant => zoneLabel(instant, zone),
+      zoneLabel: (instant, where = zone) => zoneLabel(instant, where, language),
       differsFrom: (another, instant) =>
         offsetMinutes(instant, another) !== offsetMinutes(instant, zone),
 
@@ -32,7 +37,7 @@ export default function useTime(otherZone) {
       formatWithZone: (instant, style) =>
         t('events.timeInZone', {
           time: format(instant, style),
-          zone: zoneLabel(instant, zone),
+          zone: zoneLabel(instant, zone, language),
         }),
 
       /** The date is given once when both ends fall on one day. */
@@ -45,5 +50,5 @@ export default function useTime(otherZone) {
           ),
         }),
     };
-  }, [t, language, zone]);
+  }, [t, reader, zone]);
 }

@@ -1,22 +1,33 @@
 import {useMemo} from 'react';
-import {offsetLabel, zoneNames} from '@exhibition/rules/time';
+import {offsetLabel, placeOf, zoneNames} from '@exhibition/rules/time';
 import {clock} from '../services/clock';
+import useFormats from './useFormats';
 
-const isListed = zone =>
-  /^(UTC$|(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/)/.test(
-    zone,
-  );
-
-/** Time zones to choose from, always with `current`, each with its offset at `instant` or now. */
+/**
+ * Time zones to choose from, always with `current`, each with its offset at `instant` or now. They
+ * are found by city or country in the viewer's language, and by their international name.
+ */
 export default function useZoneOptions(current, instant) {
-  return useMemo(
-    () =>
-      zoneNames()
-        .filter(zone => isListed(zone) || zone === current)
-        .map(zone => ({
-          value: zone,
-          label: `${zone.replaceAll('_', ' ')} (${offsetLabel(instant ?? clock.now(), zone)})`,
-        })),
-    [current, instant],
-  );
+  const {reader, sortedBy} = useFormats();
+  return useMemo(() => {
+    const at = instant ?? clock.now();
+    const place = zone => ({zone, ...placeOf(zone, reader.language)});
+    const chosen = current && place(current);
+    const places = zoneNames()
+      .map(place)
+      .filter(
+        ({zone, city, country}) =>
+          zone === current ||
+          ((country || zone === 'UTC') && !(city && city === chosen?.city)),
+      );
+    const options = places.map(({zone, city, country}) => ({
+      value: zone,
+      label: city
+        ? `${city} (${offsetLabel(at, zone)})`
+        : offsetLabel(at, zone),
+      description: country,
+      keywords: zone.replaceAll('_', ' '),
+    }));
+    return sortedBy(options, option => option.label);
+  }, [current, instant, reader, sortedBy]);
 }

@@ -1,5 +1,5 @@
 // Each file becomes a chunk of its own, fetched when its language is chosen.
-const FILES = import.meta.glob('../../../locales/*/{app,console}.json', {
+const FILES = import.meta.glob('../../../locales/*/{app,console,zones}.json', {
   import: 'default',
 });
 

@@ -1,8 +1,8 @@
 // The language follows the account. A choice made signed out or offline wins once it can be sent.
-import {deviceLanguage, deviceZone} from '../platform/locale';
+import {deviceLanguage} from '../platform/locale';
 import {connection} from './connection';
 import {createEmitter} from './emitter';
-import {i18n, startI18n, switchLanguage} from './i18n';
+import {currentReader, i18n, startI18n, switchLanguage} from './i18n';
 import {createQueue} from './queue';
 import {session} from './session';
 import {declareSetting} from './stored';
@@ -22,7 +22,7 @@ async function show(language) {
   }
 }
 
-/** Gives the account's missing language and zone, which its mail is written in. */
+/** Gives the language and formats that the account lacks, since its mail is written in them. */
 async function profileChanges() {
   const {status, user} = session.state();
   if (status !== 'signedIn') {
@@ -35,9 +35,10 @@ async function profileChanges() {
     : (user.locale ?? i18n.language);
   await preference.write({language, unsent: language !== user.locale});
   await show(language);
+  const {formats} = currentReader();
   return {
     ...(language !== user.locale && {locale: language}),
-    ...(!user.timezone && {timezone: deviceZone()}),
+    ...(formats !== user.formats && {formats}),
   };
 }
 

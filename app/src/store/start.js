@@ -4,6 +4,7 @@ import {connection} from '../services/connection';
 import {followAccountLanguage} from '../services/language';
 import {session} from '../services/session';
 import {socket} from '../services/socket';
+import {viewerZone} from '../services/zone';
 import {api} from './api';
 import {eventLeft, onlineChanged, selectEvent, sessionChanged} from './core';
 import {store} from './index';
@@ -56,6 +57,7 @@ export function startStore({probe = true} = {}) {
       return () => [stopSocket, stopProbe].forEach(stop => stop());
     }),
     followAccountLanguage(),
+    viewerZone.start(),
     session.start(),
   ];
   // The session stops first, which closes the socket and the probe.

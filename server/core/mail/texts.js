@@ -1,23 +1,30 @@
 import fs from 'node:fs';
 import i18next from 'i18next';
+import {interpolated} from '@exhibition/rules/formats';
 import {DEFAULT_LANGUAGE, LANGUAGES} from '@exhibition/rules/languages';
+import {addPlaces} from '@exhibition/rules/time';
 
-const read = language =>
+const read = (language, file) =>
   JSON.parse(
     fs.readFileSync(
-      new URL(`../../../locales/${language}/mail.json`, import.meta.url),
+      new URL(`../../../locales/${language}/${file}.json`, import.meta.url),
     ),
   );
 
-const texts = i18next.createInstance();
+LANGUAGES.forEach(language => addPlaces(language, read(language, 'zones')));
+
+const texts = i18next.createInstance().use({
+  type: 'formatter',
+  format: (value, _format, language) => interpolated(value, {language}),
+});
 await texts.init({
   resources: Object.fromEntries(
-    LANGUAGES.map(language => [language, {mail: read(language)}]),
+    LANGUAGES.map(language => [language, {mail: read(language, 'mail')}]),
   ),
   defaultNS: 'mail',
   fallbackLng: DEFAULT_LANGUAGE,
   // Letters are plain text until the layout escapes them for HTML.
-  interpolation: {escapeValue: false},
+  interpolation: {escapeValue: false, alwaysFormat: true},
 });
 
 /** The `t` function for mail in `language`. */

@@ -18,7 +18,9 @@ const user = record({
   name: text,
   email: text,
   locale: maybeText,
+  formats: maybeText,
   timezone: maybeText,
+  zoneChosen: yesNo,
   isAdmin: yesNo,
 });
 

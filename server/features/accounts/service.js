@@ -3,6 +3,7 @@ import {lockRows, setEach} from '../../core/database.js';
 import {found} from '../../core/replies.js';
 import {issuePassword} from './passwords.js';
 import {createPasswordReset} from './passwordReset.js';
+import {accountsPrivacy} from './privacy.js';
 import {createSignIn} from './signIn.js';
 
 export function createAccounts(services) {
@@ -117,12 +118,20 @@ export function createAccounts(services) {
       return {email, password: await reissue(() => user)};
     },
 
-    async updateProfile(userId, changes) {
+    /** `deviceZone` becomes the account's zone, unless its owner has chosen one. */
+    async updateProfile(userId, {deviceZone, zoneChosen, ...fields}) {
+      const own = db.updateTable('users').where('id', '=', userId);
+      const changes = {
+        ...fields,
+        ...(zoneChosen !== undefined && {zoneChosen: Number(zoneChosen)}),
+      };
       if (Object.keys(changes).length > 0) {
-        await db
-          .updateTable('users')
-          .set(changes)
-          .where('id', '=', userId)
+        await own.set(changes).execute();
+      }
+      if (deviceZone) {
+        await own
+          .set({timezone: deviceZone})
+          .where('zoneChosen', '=', 0)
           .execute();
       }
       return accounts.byId(userId);
@@ -168,5 +177,6 @@ export function createAccounts(services) {
     ...accounts,
     ...createSignIn(services, accounts),
     ...createPasswordReset(services, accounts),
+    ...accountsPrivacy(services),
   };
 }

@@ -1,8 +1,11 @@
 import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import {radii, space, tones} from '../../theme';
 import Button from './Button';
 import Icon from './Icon';
+import IconButton from './IconButton';
 import Text from './Text';
 import {iconOfTone} from './toneIcons';
 
@@ -11,9 +14,11 @@ export default function Banner({
   tone = 'info',
   icon,
   action,
+  onClose,
   strip,
   style,
 }) {
+  const {t} = useTranslation();
   const {fill, text} = tones[tone];
   const isAlert = tone === 'danger';
 
@@ -34,11 +39,21 @@ export default function Banner({
         style,
       ]}>
       <Icon icon={icon ?? iconOfTone(tone)} color={text} />
-      <Text weight={500} style={[styles.message, {color: text}]}>
-        {message}
-      </Text>
-      {action && (
-        <Button compact variant="text" style={styles.action} {...action} />
+      <View style={styles.content}>
+        <Text weight={500} style={[styles.message, {color: text}]}>
+          {message}
+        </Text>
+        {action && (
+          <Button compact variant="text" style={styles.action} {...action} />
+        )}
+      </View>
+      {onClose && (
+        <IconButton
+          icon={XMarkIcon}
+          label={t('common.close')}
+          onPress={onClose}
+          style={styles.close}
+        />
       )}
     </View>
   );
@@ -52,6 +67,20 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   rounded: {borderRadius: radii.md},
-  message: {flex: 1, paddingVertical: space.md},
-  action: {maxWidth: '45%', marginEnd: -space.md},
+  // The action moves below a message that needs the room.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xl,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
+    paddingVertical: space.md,
+  },
+  action: {flexShrink: 1, marginHorizontal: -space.md},
+  close: {marginEnd: -space.md},
 });

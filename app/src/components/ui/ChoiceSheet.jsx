@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
-import {foldForSearch, searchTerms} from '@exhibition/rules/text';
+import {foldForSearch, plainDigits, searchTerms} from '@exhibition/rules/text';
 import {space} from '../../theme';
 import ChoiceRow from './ChoiceRow';
 import EmptyState from './EmptyState';
@@ -39,9 +39,9 @@ export default function ChoiceSheet({
 }
 
 function matching(options, query) {
-  const terms = searchTerms(query);
-  return options.filter(({label, description = ''}) => {
-    const text = foldForSearch(`${label} ${description}`);
+  const terms = searchTerms(plainDigits(query));
+  return options.filter(({label, description = '', keywords = ''}) => {
+    const text = foldForSearch(`${label} ${description} ${keywords}`);
     return terms.every(term => text.includes(term));
   });
 }

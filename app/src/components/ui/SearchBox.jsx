@@ -1,4 +1,4 @@
-import {memo, useState} from 'react';
+import {memo, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
@@ -34,6 +34,8 @@ export default function SearchBox({
   const [isFocused, setFocused] = useState(false);
   const name = label ?? t('common.search');
   const ink = onNavy ? colors.onPrimaryMuted : colors.muted;
+  // The button comes a frame after the first key's results.
+  const hasButton = useDeferredValue(Boolean(value));
   return (
     <View
       style={[
@@ -58,9 +60,7 @@ export default function SearchBox({
         style={onNavy && styles.inputOnNavy}
         {...props}
       />
-      {Boolean(value) && (
-        <ClearButton onNavy={onNavy} onChangeText={onChangeText} />
-      )}
+      {hasButton && <ClearButton onNavy={onNavy} onChangeText={onChangeText} />}
     </View>
   );
 }
