@@ -1,0 +1,100 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import AdjustmentsHorizontalIcon from 'react-native-heroicons/outline/AdjustmentsHorizontalIcon';
+import ArrowsPointingOutIcon from 'react-native-heroicons/outline/ArrowsPointingOutIcon';
+import ChatBubbleBottomCenterTextIcon from 'react-native-heroicons/outline/ChatBubbleBottomCenterTextIcon';
+import SpeakerWaveIcon from 'react-native-heroicons/outline/SpeakerWaveIcon';
+import {LANGUAGE_NAMES} from '@exhibition/rules/languages';
+import Button from '../../../components/ui/Button';
+import ChoiceSheet from '../../../components/ui/ChoiceSheet';
+import IconButton from '../../../components/ui/IconButton';
+import {space} from '../../../theme';
+
+function Choice({title, icon, options, value, onChange}) {
+  const {t} = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const {label} = options.find(option => option.value === value);
+  return (
+    options.length > 1 && (
+      <>
+        <Button
+          compact
+          variant="tonal"
+          icon={icon}
+          label={label}
+          aria-label={t('streams.player.choice', {title, value: label})}
+          onPress={() => setOpen(true)}
+        />
+        <ChoiceSheet
+          visible={isOpen}
+          onClose={() => setOpen(false)}
+          title={title}
+          value={value}
+          options={options}
+          onChange={onChange}
+        />
+      </>
+    )
+  );
+}
+
+/** Language, captions, quality and full screen. What offers no choice is left out. */
+export default function Choices({stream, choice, onChoose, onFullScreen}) {
+  const {t} = useTranslation();
+  const named = tag => ({value: tag, label: LANGUAGE_NAMES[tag]});
+  const menus = {
+    audio: {
+      icon: SpeakerWaveIcon,
+      options: stream.audio.map((tag, index) => ({
+        ...named(tag),
+        description: t(
+          index === 0
+            ? 'streams.player.original'
+            : 'streams.player.interpreter',
+        ),
+      })),
+    },
+    captions: {
+      icon: ChatBubbleBottomCenterTextIcon,
+      options: [
+        {value: 'off', label: t('streams.player.captionsOff')},
+        ...stream.captions.map(named),
+      ],
+    },
+    quality: {
+      icon: AdjustmentsHorizontalIcon,
+      options: stream.qualities.map(value => ({
+        value,
+        label: t(`streams.quality.${value}`),
+      })),
+    },
+  };
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.choices}>
+        {Object.entries(menus).map(([name, menu]) => (
+          <Choice
+            key={name}
+            {...menu}
+            title={t(`streams.menu.${name}`)}
+            value={choice[name]}
+            onChange={value => onChoose({[name]: value})}
+          />
+        ))}
+      </View>
+      <IconButton
+        variant="tonal"
+        icon={ArrowsPointingOutIcon}
+        label={t('streams.player.fullScreen')}
+        onPress={onFullScreen}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'row', alignItems: 'flex-start', gap: space.sm},
+  choices: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+});

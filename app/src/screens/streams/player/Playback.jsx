@@ -1,0 +1,104 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import SpeakerWaveIcon from 'react-native-heroicons/outline/SpeakerWaveIcon';
+import {playbackChoice, playlistUrl} from '@exhibition/rules/streams';
+import {SECOND} from '@exhibition/rules/time';
+import Icon from '../../../components/ui/Icon';
+import useFileSource from '../../../hooks/useFileSource';
+import StreamVideo from '../../../platform/StreamVideo';
+import {colors, space} from '../../../theme';
+import Frame from '../Frame';
+import Choices from './Choices';
+
+const RETRY_AFTER = 2 * SECOND;
+
+/** Plays `stream`, and starts again by itself after a failure, from where a recording was. */
+export default function Playback({stream, chosen, onChoose, muted, onEnd}) {
+  const {t, i18n} = useTranslation();
+  const video = useRef(null);
+  const position = useRef(0);
+  const [attempt, setAttempt] = useState({number: 0, hasFailed: false});
+  const [isRecovering, setRecovering] = useState(false);
+  const choice = playbackChoice(stream, i18n.language, chosen);
+  const source = useFileSource(playlistUrl(stream, choice));
+  const isLive = stream.edition === 'live';
+  const isInterrupted = isLive && !stream.onAir;
+  // A screen that another covers stays mounted, and must not go on talking.
+  const isShown = useIsFocused() && source;
+
+  useEffect(() => {
+    if (attempt.hasFailed && !isInterrupted) {
+      // Spread out, since a whole audience fails at the same moment.
+      const timer = setTimeout(
+        () => setAttempt({number: attempt.number + 1, hasFailed: false}),
+        RETRY_AFTER * (0.5 + Math.random()),
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [attempt, isInterrupted]);
+
+  function fail() {
+    setAttempt({number: attempt.number, hasFailed: true});
+    setRecovering(true);
+  }
+
+  function advance(seconds) {
+    position.current = seconds;
+    setRecovering(attempt.hasFailed);
+  }
+
+  const notice = (isInterrupted || isRecovering) && {
+    busy: true,
+    title: t('streams.player.reconnecting'),
+    hint: isInterrupted && t('streams.player.interrupted'),
+  };
+
+  return (
+    <View style={styles.playback}>
+      <Frame notice={notice}>
+        {isShown && (
+          <StreamVideo
+            ref={video}
+            key={[
+              source.uri,
+              attempt.number,
+              !isLive && stream.captions,
+            ].join()}
+            uri={source.uri}
+            startAt={isLive ? undefined : position.current}
+            captions={choice.captions === 'off' ? undefined : choice.captions}
+            label={t('streams.player.video')}
+            muted={muted}
+            onTime={advance}
+            onEnd={onEnd}
+            onError={fail}
+          />
+        )}
+        {choice.quality === 'audio' && !notice && (
+          <View style={styles.soundOnly}>
+            <Icon icon={SpeakerWaveIcon} size={48} color={colors.onPrimary} />
+          </View>
+        )}
+      </Frame>
+      <Choices
+        stream={stream}
+        choice={choice}
+        onChoose={onChoose}
+        onFullScreen={() => video.current?.showFullScreen()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  playback: {gap: space.sm},
+  soundOnly: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});
