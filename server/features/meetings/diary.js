@@ -8,6 +8,7 @@ import {
 } from '@exhibition/rules/slots';
 import {toIso} from '@exhibition/rules/time';
 import {found} from '../../core/replies.js';
+import {dutiesOf} from '../seminars/service.js';
 
 const NO_HOURS = {hours: [], weekdays: WEEKDAYS, blocks: [], languages: []};
 
@@ -34,8 +35,8 @@ export async function teamOf(trx, event, exhibitorId) {
 }
 
 /**
- * The spans in `range` for which each of `userIds` is booked, in any event and on either
- * side of the table. Whatever can clash with a meeting belongs here.
+ * The spans in `range` for which each of `userIds` is booked, in any event: on either side
+ * of the table, or to host or interpret a seminar. One that is only saved books nobody.
  */
 export async function busyTimes(trx, userIds, range, exceptId = '') {
   const as = column =>
@@ -50,6 +51,9 @@ export async function busyTimes(trx, userIds, range, exceptId = '') {
   const rows = await as('requesterId').unionAll(as('assigneeId')).execute();
   const busy = new Map(userIds.map(userId => [userId, []]));
   rows.forEach(row => busy.get(row.userId).push(toSpan(row)));
+  for (const {userId, ...span} of await dutiesOf(trx, userIds, range)) {
+    busy.get(userId).push(span);
+  }
   return busy;
 }
 

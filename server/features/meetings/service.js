@@ -13,8 +13,10 @@ export function createMeetings(services) {
 
   const list = caller => findMeetings(db, knownTo(caller));
 
-  async function entriesOf({event, userId}, meetings) {
-    const {language} = await services.events.readerOf(event, userId);
+  const languageOf = async ({event, userId}) =>
+    (await services.events.readerOf(event, userId)).language;
+
+  function entriesOf({event, userId}, language, meetings) {
     const context = {userId, event, language, publicUrl: config.publicUrl};
     return meetings.map(meeting => calendarEntry(meeting, context));
   }
@@ -38,7 +40,9 @@ export function createMeetings(services) {
     async calendarOf(caller, id) {
       const meeting = await meetingOf(db, caller, id);
       found(meeting.startsAt);
-      return calendarFile(await entriesOf(caller, [meeting]));
+      return calendarFile(
+        entriesOf(caller, await languageOf(caller), [meeting]),
+      );
     },
 
     /** Cancelled meetings stay in it, so that importing it again removes them. */
@@ -46,7 +50,11 @@ export function createMeetings(services) {
       const booked = (await list(caller)).filter(
         meeting => meeting.startsAt && attends(meeting, caller.userId),
       );
-      return calendarFile(await entriesOf(caller, booked));
+      const language = await languageOf(caller);
+      return calendarFile([
+        ...entriesOf(caller, language, booked),
+        ...(await services.seminars.calendarEntries(caller, language)),
+      ]);
     },
 
     /** A stand's meetings, by the id of their visitor. */
