@@ -1,6 +1,6 @@
 import {RateLimiterMemory, RateLimiterRedis} from 'rate-limiter-flexible';
 import {Refusal} from '@exhibition/rules/errors';
-import {SECOND} from '@exhibition/rules/time';
+import {MINUTE, SECOND} from '@exhibition/rules/time';
 
 const refusal = state =>
   new Refusal('rate_limited', {
@@ -20,8 +20,8 @@ function counterFor(redis, options) {
     : own;
 }
 
-export function createLimits({cluster}) {
-  return {
+export function createLimits({config, cluster}) {
+  const limits = {
     /** Allows `count` of something per key within `period` milliseconds. */
     create(name, {count, period}) {
       const counter = counterFor(cluster.redis, {
@@ -61,5 +61,13 @@ export function createLimits({cluster}) {
         },
       };
     },
+  };
+  return {
+    ...limits,
+    /** All that one person asks, by HTTP and socket. It stops a runaway script, never an app. */
+    requests: limits.create('requests', {
+      count: config.requestsPerMinute,
+      period: MINUTE,
+    }),
   };
 }

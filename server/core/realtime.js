@@ -19,6 +19,7 @@ export {rooms};
  * acknowledgement. One socket's handlers start in the order sent; a check that must keep
  * that order goes in `prepare`, whose result the handler gets as `prepared`.
  * `whenNotLive({caller, input})` may answer in place of the refusal `event_not_live`.
+ * `hasOwnLimit` leaves it out of the general rate limit.
  */
 export const socketEvent = (name, options, handler) => ({
   name,
@@ -29,7 +30,7 @@ export const socketEvent = (name, options, handler) => ({
 const HANDSHAKE = {access: 'invitee'};
 
 export function createRealtime(services) {
-  const {sessions, access, cluster, bus, jobs, clock, log} = services;
+  const {sessions, access, limits, cluster, bus, jobs, clock, log} = services;
   const io = new Server({
     serveClient: false,
     maxHttpBufferSize: MB,
@@ -62,6 +63,9 @@ export function createRealtime(services) {
 
   async function admit(socket, declaration, input) {
     const {caller: connected} = socket.data;
+    if (!declaration.hasOwnLimit) {
+      await limits.requests.spend(connected.userId);
+    }
     const target = {
       eventId: connected.eventId,
       exhibitorId: input?.exhibitorId,

@@ -65,7 +65,7 @@ const hasMalformedId = params =>
     ([key, value]) => /^id$|Id$/.test(key) && !isId(value),
   );
 
-function addRoute(api, declaration, {sessions, access}) {
+function addRoute(api, declaration, {sessions, access, limits}) {
   const {
     method,
     url,
@@ -96,6 +96,10 @@ function addRoute(api, declaration, {sessions, access}) {
     async onRequest(request) {
       if (!policy.anonymous) {
         const identity = await identify(request);
+        // A hall's pictures and a stream's segments come by the thousand.
+        if (!policy.byReadToken) {
+          await limits.requests.spend(identity.userId);
+        }
         request.caller = eventInBody
           ? identity
           : await access.authorise(declaration, identity, request.params);

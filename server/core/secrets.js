@@ -1,6 +1,7 @@
 import crypto from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import {plainDigits} from '@exhibition/rules/text';
 
 function readOrCreateSecret(dataDir) {
   const file = path.join(dataDir, 'secret');
@@ -43,7 +44,7 @@ export const typeableSecret = (groups, length) =>
 /** The hash of a typeable secret, whatever case, width, spaces or dashes it was typed with. */
 export const typeableHash = typed =>
   fastHash(
-    typed
+    plainDigits(typed)
       .normalize('NFKC')
       .toLowerCase()
       .replace(/[^\p{L}\p{N}]/gu, ''),

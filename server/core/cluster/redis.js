@@ -22,8 +22,13 @@ export function openRedis(url, log) {
   });
   const readers = [];
   client.duplicate = () => {
-    readers.push(new Redis(url, {...common, maxRetriesPerRequest: null}));
-    return readers.at(-1);
+    const reader = new Redis(url, {...common, maxRetriesPerRequest: null});
+    const {subscribe} = reader;
+    // The adapter does not await this, and it fails if the node stops before Redis answers.
+    reader.subscribe = channels =>
+      subscribe.call(reader, channels).catch(() => {});
+    readers.push(reader);
+    return reader;
   };
 
   let isAway = false;

@@ -10,6 +10,7 @@ export const chatSocketEvents = ({chat: {peerPresence, messages}}) => [
     {
       access: 'invitee',
       live: true,
+      hasOwnLimit: true,
       payload: messageInput,
       prepare: ({caller, payload}) => messages.prepare(caller, payload),
       // A message whose acknowledgement was lost did arrive, and must not show as refused.

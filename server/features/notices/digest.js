@@ -1,6 +1,6 @@
 // No push service is used, so mail is the only way to reach someone whose app is closed.
 import {isMuted} from '@exhibition/rules/notices';
-import {DAY, MINUTE, formatInstant, zoneLabel} from '@exhibition/rules/time';
+import {DAY, MINUTE, formatInZone} from '@exhibition/rules/time';
 import {inBatches} from '../../core/database.js';
 import {mailTexts} from '../../core/mail/texts.js';
 
@@ -8,11 +8,10 @@ const MAX_LINES = 10;
 const LOOK_AGAIN = 15 * MINUTE;
 
 function digestLetter({reader, event, notices, publicUrl}) {
-  const {language, zone, to} = reader;
+  const {language, to} = reader;
   const t = mailTexts(language);
   const settingsUrl = `${publicUrl}/events/${event.id}/notifications`;
-  const when = instant =>
-    `${formatInstant(instant, {zone, language})} (${zoneLabel(instant, zone)})`;
+  const when = instant => formatInZone(instant, reader);
   function line({kind, data, at}) {
     const values = JSON.parse(data);
     // As `replace`, so that no field of a notice can be taken for an option.
