@@ -1,5 +1,10 @@
+const {execFileSync} = require('node:child_process');
 const path = require('node:path');
 const {getDefaultConfig} = require('expo/metro-config');
+
+execFileSync(process.execPath, [path.join(__dirname, '../scripts/hall.js')], {
+  stdio: 'inherit',
+});
 
 // Expo's defaults already cover the workspaces and the hoisted node_modules.
 const config = getDefaultConfig(__dirname);

@@ -1,9 +1,11 @@
 import {spawn} from 'node:child_process';
 import {installIfMissing} from './lib/install.js';
 import {APP, ROOT, VITE, stopWithNpm} from './lib/run.js';
+import {buildHallIfStale} from './lib/web.js';
 
 stopWithNpm();
 installIfMissing();
+buildHallIfStale();
 
 const children = [
   {

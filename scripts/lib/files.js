@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-const NOT_SOURCE = /^(\..*|node_modules|ios|android)$/;
+const NOT_SOURCE = /^(\..*|node_modules|dist|ios|android)$/;
 
 /** `folder` and every source file and folder below it. */
 export function sourcesIn(folder) {

@@ -44,11 +44,17 @@ test('an install is due when a locked package is absent or of another version', 
 test('a build is due when there is none, or a source of the web parts is newer', t => {
   const sources = [
     'app/src/App.jsx',
+    'hall/protocol.js',
     'rules/text.js',
     'locales/en/app.json',
     'package-lock.json',
   ];
-  const others = ['app/src/App.test.jsx', 'app/ios/Podfile', 'server/app.js'];
+  const others = [
+    'app/src/App.test.jsx',
+    'app/ios/Podfile',
+    'hall/dist/page.json',
+    'server/app.js',
+  ];
   const root = folderWith(
     t,
     Object.fromEntries(

@@ -15,13 +15,13 @@ const HERMES = {
 }[process.platform];
 
 const NEVER_ON_A_PHONE = [
-  /\/app\/src\/.*\/(standIns|console)\//,
+  /\/app\/src\/.*\/(standIns|console|vr)\//,
   /\/app\/web\//,
   /\/app\/src\/.*\.(web|test)\.jsx?$/,
   /\/app\/(src\/)?testing\//,
   /\/locales\/[^/]+\/(console|mail)\.json$/,
   /^\/server\//,
-  /\/node_modules\/(react-native-web|react-dom)\//,
+  /\/node_modules\/(react-native-web|react-dom|three)\//,
 ];
 
 async function bundle(platform) {
@@ -45,15 +45,19 @@ for (const platform of PLATFORMS) {
   test(`the ${platform} release bundle`, async t => {
     const {output, files} = await bundle(platform);
 
-    await t.test('holds the app, the rules and every language', () => {
-      const missing = [
-        '/app/App.jsx',
-        '/app/src/platform/paperIcons.jsx',
-        '/rules/languages.js',
-        ...LANGUAGES.map(language => `/locales/${language}/app.json`),
-      ].filter(wanted => !files.includes(wanted));
-      assert.deepEqual(missing, []);
-    });
+    await t.test(
+      'holds the app, the 3D page, the rules and every language',
+      () => {
+        const missing = [
+          '/app/App.jsx',
+          '/app/src/platform/paperIcons.jsx',
+          '/hall/dist/page.json',
+          '/rules/languages.js',
+          ...LANGUAGES.map(language => `/locales/${language}/app.json`),
+        ].filter(wanted => !files.includes(wanted));
+        assert.deepEqual(missing, []);
+      },
+    );
 
     await t.test('holds no stand-in, console or web-only code', () => {
       const strays = files.filter(file =>

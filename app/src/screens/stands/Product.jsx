@@ -3,12 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import ChatBubbleOvalLeftIcon from 'react-native-heroicons/outline/ChatBubbleOvalLeftIcon';
 import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
-import {localised} from '@exhibition/rules/languages';
+import OriginalToggle from '../../components/OriginalToggle';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Tag from '../../components/ui/Tag';
 import Text from '../../components/ui/Text';
 import useCurrentEvent from '../../hooks/useCurrentEvent';
+import useOriginal from '../../hooks/useOriginal';
 import useTime from '../../hooks/useTime';
 import useWide from '../../hooks/useWide';
 import {colors, radii, shadows, space} from '../../theme';
@@ -27,14 +28,15 @@ import useShare from './useShare';
 import useWays from './useWays';
 
 function OpenProduct({stand, product}) {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
   const {formatDate} = useTime();
   const isWide = useWide();
   const ways = useWays();
   const {categoryNames} = useHall();
   const isOwn = useCurrentEvent().exhibitorId === stand.id;
-  const name = localised(product, 'name', i18n.language);
-  const description = localised(product, 'description', i18n.language);
+  const {text, toggle} = useOriginal(product, ['name', 'description']);
+  const name = text('name');
+  const description = text('description');
   const others = stand.products.filter(({id}) => id !== product.id);
   const saving = useSavedProduct({...product, companyName: stand.companyName});
   const share = useShare(name, `stands/${stand.id}/products/${product.id}`);
@@ -89,6 +91,7 @@ function OpenProduct({stand, product}) {
                 {description}
               </Text>
             )}
+            <OriginalToggle {...toggle} />
             {!isOwn && (
               <Button
                 variant="tonal"

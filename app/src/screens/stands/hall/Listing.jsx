@@ -54,7 +54,7 @@ function Layers({browse, results}) {
       </View>
       <View
         aria-hidden={!isSearching}
-        style={[styles.layer, !isSearching && styles.behind]}>
+        style={[styles.layer, styles.movable, !isSearching && styles.away]}>
         {results}
       </View>
     </View>
@@ -62,7 +62,7 @@ function Layers({browse, results}) {
 }
 
 const styles = StyleSheet.create({
-  fill: {flex: 1},
+  fill: {flex: 1, ...Platform.select({web: {overflow: 'clip'}})},
   layer: {
     position: 'absolute',
     inset: 0,
@@ -72,5 +72,10 @@ const styles = StyleSheet.create({
   },
   // A browser then neither paints the cards nor tabs through them.
   covered: Platform.select({web: {contentVisibility: 'hidden'}, default: {}}),
-  behind: {zIndex: -1},
+  // A browser moves a layer of its own without painting the cards again.
+  movable: Platform.select({web: {willChange: 'transform'}, default: {}}),
+  away: Platform.select({
+    web: {transform: 'translateY(100%)'},
+    default: {zIndex: -1},
+  }),
 });

@@ -16,7 +16,14 @@ function Words({text, variant, weight, style}) {
   return (
     <span
       dir="auto"
-      style={{...font, lineHeight: `${font.lineHeight}px`, ...style}}>
+      style={{
+        ...font,
+        lineHeight:
+          typeof font.lineHeight === 'number'
+            ? `${font.lineHeight}px`
+            : font.lineHeight,
+        ...style,
+      }}>
       {text}
     </span>
   );

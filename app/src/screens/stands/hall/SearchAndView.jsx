@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import Tappable from '../../../components/ui/Tappable';
 import Text from '../../../components/ui/Text';
@@ -54,19 +54,25 @@ export default function SearchAndView({style, ...props}) {
   const isWide = useWide();
   return (
     <View style={styles.row}>
-      <SearchTextBox
-        {...props}
-        placeholder={isWide ? props.label : t('common.search')}
-        style={style || styles.search}
-      />
+      <View style={style || styles.search}>
+        <SearchTextBox
+          {...props}
+          placeholder={isWide ? props.label : t('common.search')}
+          style={styles.box}
+        />
+      </View>
       <ViewSwitch />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  row: {flexDirection: 'row', gap: space.sm},
   search: {flex: 1},
+  // Set apart like this, a key press makes a browser lay out the field alone.
+  box: Platform.select({
+    web: {position: 'absolute', inset: 0, contain: 'size layout'},
+  }),
   track: {
     flexDirection: 'row',
     padding: space.xs,

@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import PlayIcon from 'react-native-heroicons/solid/PlayIcon';
-import {localised} from '@exhibition/rules/languages';
+import OriginalToggle from '../../../components/OriginalToggle';
 import Card from '../../../components/ui/Card';
 import Text from '../../../components/ui/Text';
+import useOriginal from '../../../hooks/useOriginal';
 import Expander from './Expander';
 import OutsideRow from './OutsideRow';
 
@@ -16,9 +17,10 @@ const isLong = text =>
 const hostOf = link => link.split(/[/?#]/)[2].split('@').pop();
 
 export default function About({stand, isSpread}) {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const description = localised(stand, 'description', i18n.language);
+  const {text, toggle} = useOriginal(stand, ['description']);
+  const description = text('description');
   if (!description && !stand.videoUrl) {
     return null;
   }
@@ -40,6 +42,7 @@ export default function About({stand, isSpread}) {
           onChange={setOpen}
         />
       )}
+      <OriginalToggle {...toggle} />
       {Boolean(stand.videoUrl) && (
         <OutsideRow
           url={stand.videoUrl}
