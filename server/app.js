@@ -14,6 +14,7 @@ import {record, text, yesNo} from './core/replies.js';
 import {route, sendError, serveRoutes} from './core/routes.js';
 import {securityHeaders} from './core/securityHeaders.js';
 import {serveWeb} from './core/web.js';
+import {serveMetrics} from './operations/metrics.js';
 
 /** Each folder of `features/` exports `{name, createService, routes?, socketEvents?}`. */
 async function loadFeatures() {
@@ -124,6 +125,7 @@ export async function buildApp(
     limits: {files: 1, fileSize: 10 * MB, fields: 20, fieldSize: 16 * 1024},
   });
   await app.register(fastifySwagger, openApi);
+  serveMetrics(app, services);
   await serveWeb(app, config.webDir);
   await app.register(serveRoutes, {
     prefix: '/api',

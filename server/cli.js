@@ -7,6 +7,9 @@ import {exclusively} from './core/database.js';
 import {createCore} from './core/index.js';
 import {createAccounts} from './features/accounts/service.js';
 import {greeting} from './greeting.js';
+import {backup, restore} from './operations/backup.js';
+import {moveToPostgres} from './operations/move.js';
+import {requireOwnDatabase} from './operations/pairing.js';
 
 async function serve() {
   const config = readConfig();
@@ -14,6 +17,7 @@ async function serve() {
   const {buildApp} = await import('./app.js');
   const app = await buildApp(config);
   const {db, sample, jobs} = app.services;
+  await requireOwnDatabase(app.services);
   // Nodes that start together make one sample show between them.
   const newSample = await exclusively(db, 'sample', async () => {
     const made = config.sampleShow ? await sample.makeOnce() : undefined;
@@ -29,7 +33,7 @@ async function serve() {
   }
   console.log(
     greeting({
-      publicUrl: config.publicUrl,
+      config,
       newSample,
       oldSample: await sample.find(),
     }),
@@ -66,6 +70,33 @@ program
   .argument('<email>')
   .description('create or reset a server admin, and print a one-time password')
   .action(admin);
+program
+  .command('backup')
+  .argument('<file>')
+  .description('save the database, files and secret, also while serving')
+  .action(async file => {
+    await backup(readConfig(), file);
+    console.log(
+      `Saved to ${file}. It holds the server's secret: keep it safe.`,
+    );
+  });
+program
+  .command('restore')
+  .argument('<file>')
+  .description('unpack a backup into an empty DATA_DIR and database')
+  .action(async file => {
+    await restore(readConfig(), file);
+    console.log(`Restored from ${file}.`);
+  });
+program
+  .command('move-to-postgres')
+  .description('move the SQLite database in DATA_DIR to DATABASE_URL')
+  .action(async () => {
+    const kept = await moveToPostgres(readConfig());
+    console.log(
+      `Moved. Serve with this DATABASE_URL from now on. The old database is kept as ${kept}.`,
+    );
+  });
 
 await program
   .parseAsync()

@@ -23,8 +23,22 @@ const oldSampleLines = ({name}) => [
   'A server admin can give them new passwords, or remove the show, in the console.',
 ];
 
+const isLoopback = host => /^(localhost|127\.[\d.]+|\[?::1\]?)$/.test(host);
+
+const isReachable = host =>
+  !isLoopback(host) && !['0.0.0.0', '::'].includes(host);
+
+/** Media does not pass through the reverse proxy, so a public server needs addresses for it. */
+const mediaLines = ({publicUrl, mediaHost, mediaPublicIp}) =>
+  !isLoopback(new URL(publicUrl).hostname) &&
+  (isLoopback(mediaHost) || !isReachable(mediaPublicIp)) && [
+    `Calls and RTMP cannot be reached from other machines: MEDIA_HOST is ${mediaHost} and MEDIA_PUBLIC_IP is ${mediaPublicIp}.`,
+    "Set MEDIA_HOST=0.0.0.0, and MEDIA_PUBLIC_IP to this machine's public address.",
+  ];
+
 /** What an operator reads when the server is up. */
-export function greeting({publicUrl, newSample, oldSample}) {
+export function greeting({config, newSample, oldSample}) {
+  const {publicUrl} = config;
   const sample = newSample
     ? newSampleLines(newSample)
     : oldSample && oldSampleLines(oldSample);
@@ -33,6 +47,7 @@ export function greeting({publicUrl, newSample, oldSample}) {
       `Exhibition is running at ${publicUrl}`,
       `Organisers' console:     ${publicUrl}/console`,
     ],
+    mediaLines(config),
     sample,
     [
       'To create your own events, make yourself a server admin:',
