@@ -102,6 +102,11 @@ export const [newProductInput, productChangeInput] = inputsFor(
   ['name'],
 );
 
+export const standPositionInput = shape({
+  gridX: integer().min(0).required(),
+  gridY: integer().min(0).required(),
+});
+
 export const productOrderInput = shape({
   productIds: listOf(id(), STAND_LIMITS.products).required(),
 });

@@ -14,6 +14,16 @@ function* nodesOf(node) {
   }
 }
 
+export const nodesIn = code => [
+  ...nodesOf(
+    parse(code, {
+      ecmaVersion: 'latest',
+      sourceType: 'module',
+      ecmaFeatures: {jsx: true},
+    }),
+  ),
+];
+
 /** A string's text, with `*` for each part of a template that is known only at run time. */
 function textOf(node) {
   if (node.type === 'TemplateLiteral') {
@@ -44,15 +54,7 @@ const withoutNamespace = text => text.replace(/^(app|console|mail):/, '');
 
 /** `asked` are the keys given to `t`. `strings` are all that could reach it through a variable. */
 export function mentionsIn(code) {
-  const nodes = [
-    ...nodesOf(
-      parse(code, {
-        ecmaVersion: 'latest',
-        sourceType: 'module',
-        ecmaFeatures: {jsx: true},
-      }),
-    ),
-  ];
+  const nodes = nodesIn(code);
   return {
     asked: nodes
       .filter(isTranslation)

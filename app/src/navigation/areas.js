@@ -4,6 +4,7 @@ import seminars from '../screens/seminars/area';
 import cards from '../screens/cards/area';
 import chat from '../screens/chat/area';
 import meetings from '../screens/meetings/area';
+import privacy from '../screens/privacy/area';
 import rooms from '../screens/rooms/area';
 import announcements from '../screens/announcements/area';
 import stats from '../screens/stats/area';
@@ -21,6 +22,7 @@ export const areas = [
   announcements,
   stats,
   notices,
+  privacy,
 ];
 
 export const tabs = areas.flatMap(area => area.tab ?? []);

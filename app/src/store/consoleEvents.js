@@ -3,7 +3,6 @@ import {api} from './api';
 export const {
   useCreateEventMutation,
   useChangeEventMutation,
-  useHasPublishedStandQuery,
   useSampleShowQuery,
   useRemoveSampleShowMutation,
   useReissuePasswordMutation,
@@ -22,10 +21,6 @@ export const {
           data,
         }),
         invalidatesTags: ['Event'],
-      }),
-      hasPublishedStand: build.query({
-        query: ({eventId}) => `/events/${eventId}/exhibitors`,
-        transformResponse: hall => hall.items.length > 0,
       }),
       sampleShow: build.query({
         query: () => '/sample-show',

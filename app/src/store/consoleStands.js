@@ -5,21 +5,38 @@ const categoriesOf = eventId => `/events/${eventId}/categories`;
 export const {
   useAllStandsQuery,
   useDeleteStandMutation,
+  useMoveStandMutation,
+  useTakeStandDownMutation,
   useSaveCategoryMutation,
   useDeleteCategoryMutation,
 } = standEditorApi
-  .enhanceEndpoints({addTagTypes: ['Invitation']})
+  .enhanceEndpoints({addTagTypes: ['Invitation', 'Event']})
   .injectEndpoints({
     endpoints: build => ({
       // Stands come from invitations, and so do their staff.
       allStands: build.query({
         query: ({eventId}) => `/events/${eventId}/exhibitors/all`,
-        providesTags: ['Invitation'],
+        providesTags: ['Invitation', 'Event'],
       }),
       deleteStand: build.mutation({
         query: ({eventId, id}) => ({
           method: 'DELETE',
           url: `/events/${eventId}/exhibitors/${id}`,
+        }),
+        invalidatesTags: ['Invitation'],
+      }),
+      moveStand: build.mutation({
+        query: ({eventId, id, cell}) => ({
+          method: 'PUT',
+          url: `/events/${eventId}/exhibitors/${id}/position`,
+          data: cell,
+        }),
+        invalidatesTags: ['Invitation'],
+      }),
+      takeStandDown: build.mutation({
+        query: ({eventId, id}) => ({
+          method: 'DELETE',
+          url: `/events/${eventId}/exhibitors/${id}/publication`,
         }),
         invalidatesTags: ['Invitation'],
       }),

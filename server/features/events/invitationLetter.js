@@ -1,4 +1,4 @@
-import {formatInstant, zoneLabel} from '@exhibition/rules/time';
+import {formatInZone} from '@exhibition/rules/time';
 import {mailTexts} from '../../core/mail/texts.js';
 
 function signInParts(t, {email, password, code}) {
@@ -25,15 +25,16 @@ export const readerOf = (invitation, user, event) => ({
   to: {name: invitation.name, address: invitation.email},
   language: user.locale ?? invitation.locale ?? event.languages[0],
   zone: user.timezone ?? event.timezone,
+  formats: user.formats,
 });
 
 /** The mail that carries an invitation's credentials, in the reader's language and zone. */
 export function invitationLetter(invitation, event, {publicUrl}) {
   const {user, email, name, role, company} = invitation;
-  const {to, language, zone} = readerOf(invitation, user, event);
+  const reader = readerOf(invitation, user, event);
+  const {to, language} = reader;
   const t = mailTexts(language);
-  const when = instant =>
-    `${formatInstant(instant, {zone, language})} (${zoneLabel(instant, zone)})`;
+  const when = instant => formatInZone(instant, reader);
   const query = fields => new URLSearchParams(fields).toString();
   return {
     to,

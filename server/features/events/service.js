@@ -101,7 +101,7 @@ export function createEvents(services) {
         .executeTakeFirst();
       const user = await trx
         .selectFrom('users')
-        .select(['locale', 'timezone'])
+        .select(['locale', 'timezone', 'formats'])
         .where('id', '=', userId)
         .executeTakeFirst();
       return invitation && readerOf(invitation, user, event);

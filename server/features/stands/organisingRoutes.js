@@ -1,4 +1,8 @@
-import {categoryChangeInput, newCategoryInput} from '@exhibition/rules/stands';
+import {
+  categoryChangeInput,
+  newCategoryInput,
+  standPositionInput,
+} from '@exhibition/rules/stands';
 import {page} from '../../core/replies.js';
 import {route} from '../../core/routes.js';
 import {listRoutes} from './listRoutes.js';
@@ -23,6 +27,22 @@ export const organisingRoutes = ({stands}) => [
     {access, summary: 'Remove a stand that has no staff'},
     ({caller, params}) =>
       stands.roster.remove(caller.eventId, params.exhibitorId),
+  ),
+  route(
+    'PUT /events/:eventId/exhibitors/:exhibitorId/position',
+    {
+      access,
+      summary: 'Move a stand, or swap it with the one that is there',
+      body: standPositionInput,
+    },
+    ({caller, params, body}) =>
+      stands.roster.move(caller.eventId, params.exhibitorId, body),
+  ),
+  route(
+    'DELETE /events/:eventId/exhibitors/:exhibitorId/publication',
+    {access, summary: 'Unpublish a stand as an organiser'},
+    ({caller, params}) =>
+      stands.roster.unpublish(caller.eventId, params.exhibitorId),
   ),
   ...listRoutes('/events/:eventId/categories', stands.categories, {
     access,

@@ -11,43 +11,28 @@ import QueryState from '../../components/ui/QueryState';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import {toast} from '../../components/ui/toast';
-import useCurrentEvent from '../../hooks/useCurrentEvent';
 import useErrorText from '../../hooks/useErrorText';
 import useTime from '../../hooks/useTime';
-import {
-  useNoticesInfiniteQuery,
-  useReadNoticesMutation,
-} from '../../store/notices';
 import {space} from '../../theme';
 import NoticeRow from './NoticeRow';
-import useNoticeContent from './useNoticeContent';
+import useInbox from './useInbox';
 
 /** The inbox behind the bell. */
 export default function Inbox({navigation}) {
   const {t} = useTranslation();
   const {errorText} = useErrorText();
-  const {eventId} = useCurrentEvent();
   const time = useTime();
   const linkTo = useLinkTo();
-  const contentOf = useNoticeContent();
-  const query = useNoticesInfiniteQuery({eventId});
-  const [markRead] = useReadNoticesMutation();
-  const notices = query.data?.pages.flatMap(page => page.items) ?? [];
-
-  const markAllRead = () =>
-    markRead({eventId})
-      .unwrap()
-      .catch(error => toast.error(errorText(error)));
+  const {query, entries: notices, hasUnread, markAllRead} = useInbox();
 
   function renderNotice({item: notice, index}) {
-    const {path, ...content} = contentOf(notice);
     const startsDay =
       index === 0 ||
       time.dayOf(notices[index - 1].at) !== time.dayOf(notice.at);
     const open = () => {
-      markRead({eventId, ids: [notice.id]});
-      if (path) {
-        linkTo(path);
+      notice.markRead();
+      if (notice.path) {
+        linkTo(notice.path);
       }
     };
     return (
@@ -61,7 +46,8 @@ export default function Inbox({navigation}) {
           </Text>
         )}
         <NoticeRow
-          {...content}
+          icon={notice.icon}
+          text={notice.text}
           read={notice.read}
           time={time.format(notice.at, 'time')}
           onPress={open}
@@ -76,12 +62,14 @@ export default function Inbox({navigation}) {
         title={t('notices.title')}
         onBack={navigation.goBack}
         actions={
-          query.data?.pages[0].unread > 0 && (
+          hasUnread && (
             <IconButton
               variant="onNavy"
               icon={CheckIcon}
               label={t('notices.markAllRead')}
-              onPress={markAllRead}
+              onPress={() =>
+                markAllRead().catch(error => toast.error(errorText(error)))
+              }
             />
           )
         }

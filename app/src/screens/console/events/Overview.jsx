@@ -7,20 +7,26 @@ import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import KeyIcon from 'react-native-heroicons/outline/KeyIcon';
 import LockOpenIcon from 'react-native-heroicons/outline/LockOpenIcon';
 import UsersIcon from 'react-native-heroicons/outline/UsersIcon';
+import {MINUTE} from '@exhibition/rules/time';
 import Button from '../../../components/ui/Button';
 import Card from '../../../components/ui/Card';
 import IconDisc from '../../../components/ui/IconDisc';
 import QueryState from '../../../components/ui/QueryState';
 import Text from '../../../components/ui/Text';
 import useTime from '../../../hooks/useTime';
-import {useHasPublishedStandQuery} from '../../../store/consoleEvents';
 import {useInvitationSummaryQuery} from '../../../store/consoleInvitations';
+import {useAllStandsQuery} from '../../../store/consoleStands';
 import {colors, space} from '../../../theme';
 import Figure from '../parts/Figure';
 import Page from '../parts/Page';
 import Row from '../parts/Row';
+import Attention from './Attention';
 import EventDates from './EventDates';
+import OpenOrClose from './OpenOrClose';
 import Phase, {usePhase} from './Phase';
+
+// People sign in and publish while the page is open.
+const KEPT_FRESH = {pollingInterval: MINUTE, refetchOnMountOrArgChange: true};
 
 const openHall = event => window.open(`/events/${event.id}/hall`);
 
@@ -60,7 +66,8 @@ function Progress({event, summary: {sent, accepted, withoutCredentials}}) {
   const {t} = useTranslation('console');
   const navigation = useNavigation();
   const phase = usePhase(event);
-  const stands = useHasPublishedStandQuery({eventId: event.id});
+  const stands =
+    useAllStandsQuery({eventId: event.id}, KEPT_FRESH).data?.items ?? [];
   const invited = sent + accepted;
   // The organiser's own invitation does not count.
   const hasInvited = invited > 1;
@@ -82,7 +89,7 @@ function Progress({event, summary: {sent, accepted, withoutCredentials}}) {
     {
       name: 'stands',
       icon: BuildingStorefrontIcon,
-      isDone: stands.data,
+      isDone: stands.some(stand => stand.published),
       onPress: () => openHall(event),
     },
     {
@@ -104,6 +111,7 @@ function Progress({event, summary: {sent, accepted, withoutCredentials}}) {
         />
         <Figure label={t('events.overview.entered')} value={accepted} />
       </Row>
+      {stands.length > 0 && <Attention eventId={event.id} stands={stands} />}
       <Card title={t('events.steps.title')}>
         <View role="list">
           {steps.map(step => (
@@ -119,7 +127,7 @@ export default function Overview({event}) {
   const {t} = useTranslation('console');
   const time = useTime(event.timezone);
   const phase = usePhase(event);
-  const summary = useInvitationSummaryQuery({eventId: event.id});
+  const summary = useInvitationSummaryQuery({eventId: event.id}, KEPT_FRESH);
 
   return (
     <Page
@@ -128,12 +136,15 @@ export default function Overview({event}) {
         opens: time.formatWithZone(event.opensAt),
       })}
       actions={
-        <Button
-          variant="secondary"
-          icon={ArrowTopRightOnSquareIcon}
-          label={t('events.overview.hall')}
-          onPress={() => openHall(event)}
-        />
+        <>
+          <OpenOrClose event={event} phase={phase} />
+          <Button
+            variant="secondary"
+            icon={ArrowTopRightOnSquareIcon}
+            label={t('events.overview.hall')}
+            onPress={() => openHall(event)}
+          />
+        </>
       }>
       <Row>
         <Phase event={event} />

@@ -1,14 +1,14 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Card from '../../../components/ui/Card';
 import Text from '../../../components/ui/Text';
+import useFormats from '../../../hooks/useFormats';
 
 /** A count with its meaning. */
 export default function Figure({label, value}) {
-  const {i18n} = useTranslation();
+  const {number} = useFormats();
   return (
     <Card style={styles.figure}>
-      <Text variant="display">{value.toLocaleString(i18n.language)}</Text>
+      <Text variant="display">{number(value)}</Text>
       <Text color="muted">{label}</Text>
     </Card>
   );

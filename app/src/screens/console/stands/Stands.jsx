@@ -1,7 +1,9 @@
+import {useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import BuildingStorefrontIcon from 'react-native-heroicons/outline/BuildingStorefrontIcon';
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
+import {positionLabel} from '@exhibition/rules/hall';
 import {foldForSearch} from '@exhibition/rules/text';
 import {MINUTE} from '@exhibition/rules/time';
 import EmptyState from '../../../components/ui/EmptyState';
@@ -18,14 +20,10 @@ import Pager from '../parts/Pager';
 import Row from '../parts/Row';
 import Table from '../parts/Table';
 import DeleteButton from './DeleteButton';
+import UnpublishButton from './UnpublishButton';
+import {VIEWS} from './views';
 
 const PAGE_SIZE = 50;
-
-const VIEWS = {
-  all: () => true,
-  unpublished: stand => !stand.published,
-  unstaffed: stand => stand.staffCount === 0,
-};
 
 function StandTable({eventId, stands}) {
   const {t} = useTranslation('console');
@@ -37,6 +35,7 @@ function StandTable({eventId, stands}) {
 
   const columns = [
     {key: 'companyName', title: t('stands.list.company'), flex: 2},
+    {key: 'position', title: t('stands.plan.position'), render: positionLabel},
     {
       key: 'published',
       title: t('stands.list.state'),
@@ -60,14 +59,20 @@ function StandTable({eventId, stands}) {
       key: 'actions',
       title: t('common.actions'),
       width: 100,
-      render: ({id, companyName, staffCount}) =>
-        staffCount === 0 ? (
-          <DeleteButton
-            name={companyName}
-            effect={t('stands.list.deleteEffect')}
-            onDelete={() => deleteStand({eventId, id})}
-          />
-        ) : null,
+      render: stand => (
+        <Row>
+          {stand.published && (
+            <UnpublishButton eventId={eventId} stand={stand} />
+          )}
+          {stand.staffCount === 0 && (
+            <DeleteButton
+              name={stand.companyName}
+              effect={t('stands.list.deleteEffect')}
+              onDelete={() => deleteStand({eventId, id: stand.id})}
+            />
+          )}
+        </Row>
+      ),
     },
   ];
 
@@ -99,8 +104,9 @@ export default function Stands({event: {id: eventId}}) {
     {eventId},
     {pollingInterval: MINUTE, refetchOnMountOrArgChange: true},
   );
+  const {params} = useRoute();
   const [search, setSearch] = useState('');
-  const [view, setView] = useState('all');
+  const [view, setView] = useState(VIEWS[params?.view] ? params.view : 'all');
   const term = foldForSearch(search);
 
   return (

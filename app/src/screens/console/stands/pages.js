@@ -1,4 +1,5 @@
 import BuildingStorefrontIcon from 'react-native-heroicons/outline/BuildingStorefrontIcon';
+import Squares2X2Icon from 'react-native-heroicons/outline/Squares2X2Icon';
 import TagIcon from 'react-native-heroicons/outline/TagIcon';
 
 export default [
@@ -9,6 +10,14 @@ export default [
     icon: BuildingStorefrontIcon,
     inEvent: true,
     load: () => import('./Stands'),
+  },
+  {
+    name: 'FloorPlan',
+    path: 'floor-plan',
+    title: 'stands.plan.title',
+    icon: Squares2X2Icon,
+    inEvent: true,
+    load: () => import('./FloorPlan'),
   },
   {
     name: 'Categories',

@@ -4,6 +4,7 @@ import {IMPORT_OUTCOMES} from '@exhibition/rules/inviteeFile';
 import Pills from '../../../../components/ui/Pills';
 import StatusPill from '../../../../components/ui/StatusPill';
 import Text from '../../../../components/ui/Text';
+import useFormats from '../../../../hooks/useFormats';
 import useErrorText from '../../../../hooks/useErrorText';
 import Pager from '../../parts/Pager';
 import Table from '../../parts/Table';
@@ -60,7 +61,8 @@ function Outcome({item}) {
 
 /** The rows of a file by outcome, a page at a time. `view` is an outcome or `all`. */
 export default function ImportedRows({items, byOutcome, view, onView}) {
-  const {t, i18n} = useTranslation('console');
+  const {t} = useTranslation('console');
+  const {number} = useFormats();
   const rows = byOutcome[view] ?? items;
   // The place is tied to its list, so another list starts at the top.
   const [place, setPlace] = useState({});
@@ -76,9 +78,7 @@ export default function ImportedRows({items, byOutcome, view, onView}) {
     'all',
     ...IMPORT_OUTCOMES.filter(outcome => byOutcome[outcome]),
   ].map(value => {
-    const count = (byOutcome[value] ?? items).length.toLocaleString(
-      i18n.language,
-    );
+    const count = number((byOutcome[value] ?? items).length);
     return {value, label: `${t(`events.import.outcome.${value}`)} (${count})`};
   });
 
