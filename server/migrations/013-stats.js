@@ -1,7 +1,12 @@
-import {sql} from 'kysely';
+import {SqliteAdapter, sql} from 'kysely';
 import {ownedBy, required} from './columns.js';
 
 export async function up(db) {
+  // SQLite would otherwise store each bucket twice, in the table and in its key.
+  const storage =
+    db.getExecutor().adapter instanceof SqliteAdapter
+      ? sql`without rowid`
+      : sql``;
   await db.schema
     .createTable('statBuckets')
     .addColumn('eventId', 'text', ownedBy('events'))
@@ -20,6 +25,7 @@ export async function up(db) {
       'slot',
       'type',
     ])
+    .modifyEnd(storage)
     .execute();
 
   await db.schema

@@ -122,7 +122,11 @@ test('sharing on a visit shows the card to that stand, until it is switched off'
   const {ana, staff, assertSeen} = await markedShow(t);
   await ana.edit({shareOnVisit: true});
   await ana.visit(staff);
-  await assertSeen({staff: WHOLE_CARD, colleague: WHOLE_CARD});
+  await assertSeen({
+    staff: WHOLE_CARD,
+    colleague: WHOLE_CARD,
+    organiser: LISTING,
+  });
   await ana.edit({shareOnVisit: false});
   await assertSeen({});
 });

@@ -15,6 +15,7 @@ import {createSearch} from './search.js';
 // on which each cache drops its own entries and the feed tells open halls.
 export function createStands(services) {
   const changeStand = createChanges(services);
+  const drafts = createDrafts(services, changeStand);
   const reading = createReading(services);
   const lists = createHallLists(services);
   const feed = createHallFeed(services, lists);
@@ -26,11 +27,11 @@ export function createStands(services) {
     packedHall: async (eventId, language) =>
       (await lists.get(listKey(eventId, language))).packed(),
     search: createSearch(services, lists),
-    drafts: createDrafts(services, changeStand),
+    drafts,
     products: createContent(services, changeStand, PRODUCTS),
     documents: createContent(services, changeStand, DOCUMENTS),
     categories: createCategories(services),
     saved: createSaved(services, reading),
-    roster: createRoster(services),
+    roster: createRoster(services, drafts),
   };
 }

@@ -1,15 +1,18 @@
 // Keeps the buckets equal to a tally of the raw events. An event's row in `statProgress` is
 // the lock for its buckets, and says how far a rebuild has come: it goes person by person in
 // short transactions, and meanwhile only those it has passed are counted as they report.
-import {setImmediate as nextTurn} from 'node:timers/promises';
+import {setTimeout as pause} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {TALLIED, WHOLE_EVENT, difference} from './tally.js';
 
 const BUCKETS_AT_ONCE = 250;
 const ROWS_A_STEP = 500;
 
+// Milliseconds. A chat message needs several turns of the event loop, and the write lock.
+const BETWEEN_STEPS = 10;
+
 /** Locks an event's buckets and gives their progress, or nothing once the event is gone. */
-const lock = (trx, eventId) =>
+export const lockBuckets = (trx, eventId) =>
   trx
     .insertInto('statProgress')
     .columns(['eventId', 'timezone'])
@@ -54,7 +57,7 @@ async function add(trx, eventId, changes) {
 
 /** Call in the transaction in which the counted rows `before` became `after`. */
 export async function updateBuckets(trx, eventId, before, after) {
-  const {timezone, builtUpTo} = await lock(trx, eventId);
+  const {timezone, builtUpTo} = await lockBuckets(trx, eventId);
   const isPassed = ({userId}) => builtUpTo === null || userId <= builtUpTo;
   await add(
     trx,
@@ -65,7 +68,7 @@ export async function updateBuckets(trx, eventId, before, after) {
 
 /** Adds the next few people. True while there may be more. */
 async function buildOn(trx, eventId) {
-  const {timezone, builtUpTo = null} = (await lock(trx, eventId)) ?? {};
+  const {timezone, builtUpTo = null} = (await lockBuckets(trx, eventId)) ?? {};
   if (builtUpTo === null) {
     return false;
   }
@@ -134,26 +137,43 @@ async function empty(trx, eventId) {
 
 export function createBuckets({db}) {
   const inTransaction = work => db.transaction().execute(work);
+  const turns = new Map();
+  let isClosing = false;
 
   async function build(eventId, mustEmpty) {
     await inTransaction(async trx => {
-      if ((await lock(trx, eventId)) && (await mustEmpty(trx))) {
+      if ((await lockBuckets(trx, eventId)) && (await mustEmpty(trx))) {
         await empty(trx, eventId);
       }
     });
-    while (await inTransaction(trx => buildOn(trx, eventId))) {
-      await nextTurn();
+    while (!isClosing && (await inTransaction(trx => buildOn(trx, eventId)))) {
+      await pause(BETWEEN_STEPS);
     }
   }
 
-  return {
-    /** Counts an event afresh from its raw events. */
-    rebuild: eventId => build(eventId, () => true),
+  /** One build of an event at a time on a node, or each would fill the other's pauses. */
+  function buildInTurn(eventId, mustEmpty) {
+    const start = () => build(eventId, mustEmpty);
+    const turn = Promise.resolve(turns.get(eventId))
+      .then(start, start)
+      .finally(() => turns.get(eventId) === turn && turns.delete(eventId));
+    turns.set(eventId, turn);
+    return turn;
+  }
 
-    /** Settles once the buckets are whole and in the event's present zone. Callers share the work. */
+  return {
+    /** A stop does not wait for a rebuild, which the next reader takes up again. */
+    close() {
+      isClosing = true;
+    },
+
+    /** Counts an event afresh from its raw events. */
+    rebuild: eventId => buildInTurn(eventId, () => true),
+
+    /** Settles once the buckets are whole and in the event's present zone. Nodes share the work. */
     async ready(eventId) {
       if ((await stateOf(db, eventId)) !== 'ready') {
-        await build(
+        await buildInTurn(
           eventId,
           async trx => (await stateOf(trx, eventId)) === 'stale',
         );

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {updateBuckets} from './buckets.js';
+import {lockBuckets, updateBuckets} from './buckets.js';
 import {insert} from './recording.js';
 import {SPANS, slotsAt} from './tally.js';
 
@@ -37,6 +37,7 @@ export function statsPrivacy({db, clock}) {
 
   async function eraseIn(trx, userId, {eventId, timezone}) {
     const theirs = eb => eb.and({eventId, userId});
+    await lockBuckets(trx, eventId);
     const rows = await trx
       .deleteFrom('analyticsEvents')
       .where(theirs)

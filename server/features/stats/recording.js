@@ -7,7 +7,7 @@ import {
   reportedEventInput,
 } from '@exhibition/rules/visits';
 import {inBatches, lockRow} from '../../core/database.js';
-import {updateBuckets} from './buckets.js';
+import {lockBuckets, updateBuckets} from './buckets.js';
 import {TALLIED} from './tally.js';
 
 const isVisit = ({type}) => type === 'stand_visit';
@@ -93,6 +93,8 @@ export function createRecording(services) {
   }
 
   async function storeSeen(trx, row) {
+    // First, or two transactions that record the same people could wait for each other.
+    await lockBuckets(trx, row.eventId);
     const added = await insert(trx, row);
     if (added.length > 0) {
       await updateBuckets(trx, row.eventId, [], added);

@@ -18,6 +18,7 @@ export function createStats(services) {
     ...createReading(services, buckets),
     ...statsPrivacy(services),
     rebuild: buckets.rebuild,
+    close: buckets.close,
 
     /** Stores ready-made rows of `analyticsEvents`, unchecked, and counts the event afresh. */
     async addHistory(eventId, rows) {

@@ -23,6 +23,7 @@ import DataRows from '../privacy/DataRows';
 import LanguageSheet from './LanguageSheet';
 import useProfileCard from './useProfileCard';
 import useSignOut from './useSignOut';
+import ZoneRow from './ZoneRow';
 
 function Identity({name, email}) {
   const photo = useFileSource(useProfileCard().data?.photoUrl, 'thumb');
@@ -67,6 +68,7 @@ export default function Settings({navigation}) {
           value={LANGUAGE_NAMES[i18n.language]}
           onPress={() => setChoosing(true)}
         />
+        <ZoneRow />
         <Slot name="settingsRows" />
       </SettingsGroup>
       <SettingsGroup title={t('accounts.settings.account')}>

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Text from '../../components/ui/Text';
+import useFormats from '../../hooks/useFormats';
 import {colors, space} from '../../theme';
-import useNumber from './useNumber';
 
 const HEIGHT = 150;
 const MOST_LABELS = 4;
@@ -17,7 +17,7 @@ function topOfScale(highest) {
 
 /** `bars` are `{key, label, value}`. They are laid out as a row, so time runs as the text does. */
 export default function BarChart({label, bars}) {
-  const number = useNumber();
+  const {number} = useFormats();
   const top = topOfScale(Math.max(...bars.map(({value}) => value)));
   const isFew = bars.length <= MOST_NUMBERED;
   const every = Math.ceil(bars.length / MOST_LABELS);

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Text from '../../components/ui/Text';
+import useFormats from '../../hooks/useFormats';
 import {colors, space} from '../../theme';
-import useNumber from './useNumber';
 
 /** Each of `rows` is `{key, name, note?}` with a count for each of `figures`. */
 export default function FigureTable({label, heading, figures, rows}) {
   const {t} = useTranslation();
-  const number = useNumber();
+  const {number} = useFormats();
   const cell = figures.length > 1 ? styles.shared : styles.single;
   return (
     <View role="table" aria-label={label}>
@@ -19,7 +19,7 @@ export default function FigureTable({label, heading, figures, rows}) {
         </View>
         {figures.map(figure => (
           <View key={figure} role="columnheader" style={cell}>
-            <Text variant="caption" color="muted" style={styles.title}>
+            <Text centered variant="caption" color="muted" style={styles.title}>
               {t(`stats.figure.${figure}`)}
             </Text>
           </View>
@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   ruled: {borderTopWidth: 1, borderTopColor: colors.border},
   name: {flex: 1.5, alignItems: 'flex-start'},
   single: {maxWidth: '50%', alignItems: 'flex-end'},
-  shared: {flex: 1, alignItems: 'flex-end'},
+  shared: {flex: 1, alignItems: 'center'},
   title: {maxWidth: '100%'},
 });

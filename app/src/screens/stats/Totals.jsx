@@ -3,13 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {FIGURES} from '@exhibition/rules/stats';
 import Tappable from '../../components/ui/Tappable';
 import Text from '../../components/ui/Text';
+import useFormats from '../../hooks/useFormats';
 import {colors, radii, shadows, space} from '../../theme';
-import useNumber from './useNumber';
 
 /** One tile for each figure. The `chosen` one is the one in the chart. */
 export default function Totals({totals, chosen, onChoose}) {
   const {t} = useTranslation();
-  const number = useNumber();
+  const {number} = useFormats();
   return (
     <View role="radiogroup" aria-label={t('stats.totals')} style={styles.tiles}>
       {FIGURES.map(figure => {

@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import Card from '../../components/ui/Card';
 import Tag from '../../components/ui/Tag';
 import Text from '../../components/ui/Text';
+import useFormats from '../../hooks/useFormats';
 import Person from '../cards/parts/Person';
 import ExportButton from './ExportButton';
-import useNumber from './useNumber';
 
 const SHOWN = 8;
 
@@ -16,7 +16,7 @@ export default function Visitors({
   style,
 }) {
   const {t} = useTranslation();
-  const number = useNumber();
+  const {number} = useFormats();
   return (
     <Card
       title={t('stats.visitors.title')}
@@ -28,7 +28,7 @@ export default function Visitors({
       ))}
       {visitorCount > SHOWN && (
         <Text color="muted">
-          {t('stats.visitors.more', {number: number(visitorCount - SHOWN)})}
+          {t('stats.visitors.more', {number: visitorCount - SHOWN})}
         </Text>
       )}
       {visitorCount > 0 && action}
