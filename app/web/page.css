@@ -36,7 +36,7 @@ body {
 /* Safari on a phone zooms into any field with smaller text. */
 @media (pointer: coarse) {
   [data-framed] {
-    font-size: 16px !important;
+    font-size: max(16px, 1rem) !important;
   }
 }
 
@@ -49,4 +49,13 @@ body {
   [data-tappable]:not([aria-disabled='true']):hover {
     background-image: linear-gradient(#7288b31f, #7288b31f);
   }
+}
+
+/* Korean breaks between words. Japanese keeps small kana and long marks off the start of a line. */
+:lang(ko) {
+  word-break: keep-all;
+}
+
+:lang(ja) {
+  line-break: strict;
 }

@@ -13,6 +13,11 @@ export const textProps = direction => ({
   style: {writingDirection: direction ?? 'auto'},
 });
 
+/** Props for an input. iOS reads the first style, and Android the second. */
+export const inputProps = direction => ({
+  style: {writingDirection: direction, direction},
+});
+
 /** Native controls and gestures read the direction only at launch. */
 export function applyDirection(language) {
   const isMirrored = isRightToLeft(language);

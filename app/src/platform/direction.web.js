@@ -7,6 +7,8 @@ export const rootProps = direction => ({style: {flex: 1}, dir: direction});
 
 export const textProps = direction => ({dir: direction});
 
+export const inputProps = textProps;
+
 export function applyDirection(language) {
   const isRTL = isRightToLeft(language);
   document.documentElement.lang = language;

@@ -4,7 +4,12 @@ const WEIGHT_NAMES = {
   600: 'SemiBold',
   700: 'Bold',
 };
-const FAMILIES = {latin: 'NotoSans', arabic: 'NotoSansArabic'};
+const FAMILIES = {
+  latin: 'NotoSans',
+  arabic: 'NotoSansArabic',
+  hebrew: 'NotoSansHebrew',
+  devanagari: 'NotoSansDevanagari',
+};
 
 /**
  * Each weight is a font of its own, under its PostScript name. Giving Android a weight as
@@ -14,3 +19,6 @@ export const fontFor = (script, weight) =>
   script === 'cjk'
     ? {fontWeight: String(weight)}
     : {fontFamily: `${FAMILIES[script]}-${WEIGHT_NAMES[weight]}`};
+
+/** Phones scale text by the system's setting themselves. */
+export const textLength = points => points;

@@ -5,3 +5,6 @@ export const fontFor = (script, weight) => ({
   fontFamily,
   fontWeight: String(weight),
 });
+
+/** In rem, so that text follows the size that is set in the browser. */
+export const textLength = points => `${points / 16}rem`;

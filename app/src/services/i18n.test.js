@@ -11,17 +11,48 @@ test.each(LANGUAGES)(
   'phones carry the texts and plural rules of %s',
   async language => {
     await switchLanguage(language);
-    expect(i18n.exists('common.back')).toBe(true);
+    expect(i18n.getResource(language, 'app', 'common.back')).toBeTruthy();
     expect(Intl.PluralRules.supportedLocalesOf(language)).toEqual([language]);
   },
 );
 
+test("plural forms are right without the engine's own rules", async () => {
+  const forms = ['zero', 'one', 'two', 'few', 'many', 'other'];
+  const formsOf = async (language, counts) => {
+    await switchLanguage(language);
+    const named = forms.map(form => [`form_${form}`, form]);
+    i18n.addResourceBundle(language, 'test', Object.fromEntries(named));
+    return counts.map(count => i18n.t('form', {ns: 'test', count}));
+  };
+  expect(Intl.PluralRules.polyfilled).toBe(true);
+  expect(await formsOf('ar', [0, 1, 2, 3, 11, 100])).toEqual(forms);
+  expect(await formsOf('ru', [1, 2, 5, 21])).toEqual([
+    'one',
+    'few',
+    'many',
+    'one',
+  ]);
+});
+
+test('a text that a language lacks is shown in English', async () => {
+  await startI18n('de');
+  i18n.removeResourceBundle('de', 'app');
+  const changed = new Promise(resolve => i18n.on('languageChanged', resolve));
+  i18n.t('common.back');
+  await changed;
+  expect(i18n.t('common.back')).toBe('Back');
+});
+
 test('only a change of direction needs a restart', async () => {
   expect(await switchLanguage('ja')).toEqual({needsRestart: false});
-  expect(await switchLanguage('ar')).toEqual({needsRestart: true});
+  expect(await switchLanguage('he')).toEqual({needsRestart: true});
   expect(I18nManager.forceRTL).toHaveBeenLastCalledWith(true);
 });
 
-test('an English app stays left to right on an Arabic phone', () => {
+test('an English app stays left to right on an Arabic phone', async () => {
+  const mirrored = jest.replaceProperty(I18nManager, 'isRTL', true);
+  expect(await switchLanguage('en')).toEqual({needsRestart: true});
   expect(I18nManager.allowRTL).toHaveBeenLastCalledWith(false);
+  expect(I18nManager.forceRTL).toHaveBeenLastCalledWith(false);
+  mirrored.restore();
 });

@@ -1,4 +1,4 @@
-/* Noto Sans and Noto Sans Arabic as one family, cut by script: a page fetches only what it shows.
+/* Noto Sans with its Arabic, Hebrew and Devanagari, cut by script: a page fetches only what it shows.
    The subsets are those of Fontsource, under the licence in app/src/assets/fonts/OFL.txt. */
 @font-face {
   font-family: 'Noto Sans';
@@ -211,4 +211,68 @@
     U+0000-00FF, U+0131, U+0152-0153, U+02BB-02BC, U+02C6, U+02DA, U+02DC,
     U+0304, U+0308, U+0329, U+2000-206F, U+20AC, U+2122, U+2191, U+2193, U+2212,
     U+2215, U+FEFF, U+FFFD;
+}
+@font-face {
+  font-family: 'Noto Sans';
+  font-weight: 400;
+  font-display: swap;
+  src: url('./hebrew-400.woff2');
+  unicode-range: U+0590-05FF, U+20AA, U+FB1D-FB4F;
+}
+@font-face {
+  font-family: 'Noto Sans';
+  font-weight: 500;
+  font-display: swap;
+  src: url('./hebrew-500.woff2');
+  unicode-range: U+0590-05FF, U+20AA, U+FB1D-FB4F;
+}
+@font-face {
+  font-family: 'Noto Sans';
+  font-weight: 600;
+  font-display: swap;
+  src: url('./hebrew-600.woff2');
+  unicode-range: U+0590-05FF, U+20AA, U+FB1D-FB4F;
+}
+@font-face {
+  font-family: 'Noto Sans';
+  font-weight: 700;
+  font-display: swap;
+  src: url('./hebrew-700.woff2');
+  unicode-range: U+0590-05FF, U+20AA, U+FB1D-FB4F;
+}
+@font-face {
+  font-family: 'Noto Sans';
+  font-weight: 400;
+  font-display: swap;
+  src: url('./devanagari-400.woff2');
+  unicode-range:
+    U+0900-097F, U+1CD0-1CF9, U+200C-200D, U+20A8, U+20B9, U+A830-A839,
+    U+A8E0-A8FF;
+}
+@font-face {
+  font-family: 'Noto Sans';
+  font-weight: 500;
+  font-display: swap;
+  src: url('./devanagari-500.woff2');
+  unicode-range:
+    U+0900-097F, U+1CD0-1CF9, U+200C-200D, U+20A8, U+20B9, U+A830-A839,
+    U+A8E0-A8FF;
+}
+@font-face {
+  font-family: 'Noto Sans';
+  font-weight: 600;
+  font-display: swap;
+  src: url('./devanagari-600.woff2');
+  unicode-range:
+    U+0900-097F, U+1CD0-1CF9, U+200C-200D, U+20A8, U+20B9, U+A830-A839,
+    U+A8E0-A8FF;
+}
+@font-face {
+  font-family: 'Noto Sans';
+  font-weight: 700;
+  font-display: swap;
+  src: url('./devanagari-700.woff2');
+  unicode-range:
+    U+0900-097F, U+1CD0-1CF9, U+200C-200D, U+20A8, U+20B9, U+A830-A839,
+    U+A8E0-A8FF;
 }

@@ -2,7 +2,15 @@ export const accountsPrivacy = ({db}) => ({
   exportFor: async userId => ({
     ...(await db
       .selectFrom('users')
-      .select(['id', 'email', 'name', 'locale', 'timezone', 'createdAt'])
+      .select([
+        'id',
+        'email',
+        'name',
+        'locale',
+        'formats',
+        'timezone',
+        'createdAt',
+      ])
       .where('id', '=', userId)
       .executeTakeFirst()),
     invitations: await db

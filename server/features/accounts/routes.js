@@ -79,6 +79,8 @@ export function accountRoutes({config, accounts, sessions}) {
       async (request, reply) => {
         await sessions.endByRefreshToken(refreshTokenOf(request));
         reply.clearCookie(COOKIE, cookie);
+        // A browser's own cache holds the pictures that this person was shown.
+        reply.header('clear-site-data', '"cache"');
       },
     ),
     route(

@@ -1,10 +1,12 @@
 import {StyleSheet, View} from 'react-native';
+import useFormats from '../../hooks/useFormats';
 import {colors, radii, space, tones} from '../../theme';
 import Text from './Text';
 
 const MOST_SHOWN = 99;
 
 export default function Badge({count, tone = 'danger', style}) {
+  const {number} = useFormats();
   if (!count) {
     return null;
   }
@@ -16,7 +18,7 @@ export default function Badge({count, tone = 'danger', style}) {
         weight={700}
         color="onPrimary"
         maxFontSizeMultiplier={1.3}>
-        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+        {count > MOST_SHOWN ? `${number(MOST_SHOWN)}+` : number(count)}
       </Text>
     </View>
   );

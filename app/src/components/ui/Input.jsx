@@ -1,5 +1,6 @@
 import {StyleSheet, TextInput} from 'react-native';
 import useDirection from '../../hooks/useDirection';
+import {inputProps} from '../../platform/direction';
 import {colors, radii, sizes, space} from '../../theme';
 import {textStyle} from './textStyle';
 
@@ -8,11 +9,13 @@ export default function Input({
   value,
   placeholder,
   multiline,
+  leftToRight,
   style,
   ...props
 }) {
   const direction = useDirection();
   const {lineHeight, ...font} = textStyle(value || placeholder, 'input');
+  const directed = leftToRight ? inputProps('ltr') : {};
   return (
     <TextInput
       value={value}
@@ -21,10 +24,12 @@ export default function Input({
       dataSet={FRAMED}
       placeholderTextColor={colors.muted}
       maxFontSizeMultiplier={2}
+      {...directed}
       {...props}
       style={[
         styles.input,
         font,
+        directed.style,
         // Unlike text, inputs take physical sides on every platform.
         {textAlign: START_SIDES[direction]},
         // On one line, iOS sets text with a line height too low.

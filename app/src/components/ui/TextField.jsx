@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import EyeIcon from 'react-native-heroicons/outline/EyeIcon';
 import EyeSlashIcon from 'react-native-heroicons/outline/EyeSlashIcon';
 import {countCharacters} from '@exhibition/rules/text';
+import useFormats from '../../hooks/useFormats';
 import Field, {frameStyles} from './Field';
 import IconButton from './IconButton';
 import Input from './Input';
@@ -17,14 +18,20 @@ const VERBATIM = {
 
 const KINDS = {
   text: {},
-  email: {...VERBATIM, inputMode: 'email', autoComplete: 'email'},
+  email: {
+    ...VERBATIM,
+    leftToRight: true,
+    inputMode: 'email',
+    autoComplete: 'email',
+  },
   password: {...VERBATIM, autoComplete: 'current-password'},
   newPassword: {...VERBATIM, autoComplete: 'new-password'},
-  url: {...VERBATIM, inputMode: 'url', autoComplete: 'url'},
-  phone: {inputMode: 'tel', autoComplete: 'tel'},
+  url: {...VERBATIM, leftToRight: true, inputMode: 'url', autoComplete: 'url'},
+  phone: {leftToRight: true, inputMode: 'tel', autoComplete: 'tel'},
   number: {inputMode: 'numeric'},
   code: {
     ...VERBATIM,
+    leftToRight: true,
     autoCapitalize: 'characters',
     autoComplete: 'one-time-code',
   },
@@ -44,6 +51,7 @@ export default function TextField({
   ...props
 }) {
   const {t} = useTranslation();
+  const {number} = useFormats();
   const noteId = useId();
   const [isFocused, setFocused] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
@@ -59,7 +67,7 @@ export default function TextField({
       variant="caption"
       weight={isTooLong ? 700 : 400}
       color={isTooLong ? 'danger' : 'muted'}>
-      {`${length}/${limit}`}
+      {`${number(length)}/${number(limit)}`}
     </Text>
   );
 

@@ -1,29 +1,23 @@
-import {fontFor} from '../../platform/fonts';
+import {fontFor, textLength} from '../../platform/fonts';
 import {typeScale} from '../../theme';
 
-const ARABIC = /[\u0600-\u06ff\u0750-\u077f]/;
-const CJK = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
-
-// Arabic letters reach further above and below the line, and would be clipped.
-const ARABIC_LEADING = 1.2;
-
-function scriptOf(text) {
-  if (ARABIC.test(text)) {
-    return 'arabic';
-  }
-  return CJK.test(text) ? 'cjk' : 'latin';
-}
+// Arabic and Devanagari reach further above and below the line, and would be clipped.
+const SCRIPTS = [
+  {script: 'arabic', letters: /[\u0600-\u06ff\u0750-\u077f]/, leading: 1.2},
+  {script: 'devanagari', letters: /[\u0900-\u097f]/, leading: 1.15},
+  {script: 'hebrew', letters: /[\u0590-\u05ff]/},
+  {script: 'cjk', letters: /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/},
+];
 
 /** The size and font for `text`. Its own script decides, since users write in any language. */
 export function textStyle(text, variant, weight = typeScale[variant].weight) {
   const {fontSize, lineHeight} = typeScale[variant];
-  const script = scriptOf(text);
+  // The Latin font has Cyrillic and Greek too.
+  const {script = 'latin', leading = 1} =
+    SCRIPTS.find(({letters}) => letters.test(text)) ?? {};
   return {
     ...fontFor(script, weight),
-    fontSize,
-    lineHeight:
-      script === 'arabic'
-        ? Math.round(lineHeight * ARABIC_LEADING)
-        : lineHeight,
+    fontSize: textLength(fontSize),
+    lineHeight: textLength(Math.round(lineHeight * leading)),
   };
 }

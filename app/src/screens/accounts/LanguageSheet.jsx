@@ -7,6 +7,7 @@ import {chooseLanguage} from '../../services/language';
 const OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({
   value,
   label,
+  keywords: value,
 }));
 
 export default function LanguageSheet({visible, onClose}) {

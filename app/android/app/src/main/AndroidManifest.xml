@@ -4,6 +4,13 @@
   <uses-permission android:name="android.permission.RECORD_AUDIO"/>
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS"/>
 
+  <!-- For calls. None of these asks the user. -->
+  <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE"/>
+  <uses-permission android:name="android.permission.CHANGE_NETWORK_STATE"/>
+  <uses-permission android:name="android.permission.MODIFY_AUDIO_SETTINGS"/>
+  <uses-permission android:name="android.permission.WAKE_LOCK"/>
+  <uses-permission android:name="android.permission.VIBRATE"/>
+
   <!-- Libraries ask for these. Photos and files come through the system's pickers, which need neither. -->
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove"/>
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove"/>
@@ -32,6 +39,8 @@
     android:dataExtractionRules="@xml/data_extraction_rules"
     android:networkSecurityConfig="@xml/network_security_config"
     android:enableOnBackInvokedCallback="false">
+    <!-- Phones do not share their screen. -->
+    <service android:name="com.oney.WebRTCModule.MediaProjectionService" tools:node="remove"/>
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"

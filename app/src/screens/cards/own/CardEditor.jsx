@@ -1,4 +1,3 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {cardInput} from '@exhibition/rules/cards';
 import Card from '../../../components/ui/Card';
@@ -7,18 +6,17 @@ import FormField from '../../../components/ui/FormField';
 import QueryState from '../../../components/ui/QueryState';
 import SubmitButton from '../../../components/ui/SubmitButton';
 import {toast} from '../../../components/ui/toast';
-import useFormField from '../../../components/ui/useFormField';
-import UploadField from '../../../components/UploadField';
 import useCurrentEvent from '../../../hooks/useCurrentEvent';
-import useLeaveGuard from '../../../hooks/useLeaveGuard';
 import {useChangeCardMutation, useOwnCardQuery} from '../../../store/cards';
 import StackPage from '../../../components/StackPage';
+import PhotoField from './PhotoField';
+import usePhotoForm from './usePhotoForm';
 
 const FIELDS = {
   name: {autoComplete: 'name'},
   title: {autoComplete: 'organization-title'},
   company: {autoComplete: 'organization'},
-  phone: {kind: 'phone', dir: 'ltr'},
+  phone: {kind: 'phone'},
   email: {kind: 'email'},
   website: {kind: 'url', submits: true},
 };
@@ -30,39 +28,17 @@ const valuesOf = card => ({
   ),
 });
 
-function PhotoField(props) {
-  const {t} = useTranslation();
-  return (
-    <UploadField
-      purpose="photo"
-      label={t('cards.field.photo')}
-      {...useFormField('photoUrl')}
-      {...props}
-    />
-  );
-}
-
-export default function CardEditor({navigation}) {
+export default function CardEditor() {
   const {t} = useTranslation();
   const {eventId} = useCurrentEvent();
   const query = useOwnCardQuery({eventId});
   const [change] = useChangeCardMutation();
-  const [isDirty, setDirty] = useState(false);
-  const [isUploading, setUploading] = useState(false);
-  const [isSaved, setSaved] = useState(false);
-  useLeaveGuard(!isSaved && (isDirty || isUploading));
-
-  // Only after a render without the guard, which would otherwise ask about what was just saved.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
+  const {setDirty, isUploading, setUploading, leaveSaved} = usePhotoForm();
 
   async function save(values) {
     await change({eventId, ...values}).unwrap();
     toast.success(t('cards.editor.saved'));
-    setSaved(true);
+    leaveSaved();
   }
 
   return (
