@@ -2,7 +2,7 @@
 import ical from 'ical-generator';
 import addressesIn from 'nodemailer/lib/addressparser/index.js';
 import {sideOf} from '@exhibition/rules/meetings';
-import {formatInstant, zoneLabel} from '@exhibition/rules/time';
+import {formatInZone} from '@exhibition/rules/time';
 import {mailTexts} from '../../core/mail/texts.js';
 
 // A meeting that was booked and is requested again is waiting for a new host.
@@ -39,7 +39,7 @@ export const calendarFile = (events, method = 'PUBLISH') =>
  * from the server and lists the reader alone, so neither side learns the other's address.
  */
 export function calendarLetter(meeting, kind, {reader, config, ...context}) {
-  const {to, language, zone} = reader;
+  const {to, language} = reader;
   const t = mailTexts(language);
   const entry = calendarEntry(meeting, {
     ...context,
@@ -66,7 +66,7 @@ export function calendarLetter(meeting, kind, {reader, config, ...context}) {
       t('common.greeting', {name: to.name}),
       t(`meetings.intro.${kind}`, {
         event: context.event.name,
-        time: `${formatInstant(startsAt, {zone, language})} (${zoneLabel(startsAt, zone)})`,
+        time: formatInZone(startsAt, reader),
       }),
       ...(topic ? [t('meetings.topic', {topic})] : []),
       ...(reason ? [t('meetings.reason', {reason})] : []),

@@ -4,6 +4,7 @@ import {createBooking} from './booking.js';
 import {calendarEntry, calendarFile} from './calendar.js';
 import {createChanges} from './changes.js';
 import {createDiary, slotsFor} from './diary.js';
+import {meetingsPrivacy} from './privacy.js';
 import {findMeetings, knownTo, meetingOf} from './rows.js';
 import {createUpkeep} from './upkeep.js';
 
@@ -25,6 +26,7 @@ export function createMeetings(services) {
     ...createBooking(services, changes),
     ...createDiary(services),
     ...createUpkeep(services, changes),
+    ...meetingsPrivacy(services),
     list,
     one: (caller, id) => meetingOf(db, caller, id),
 

@@ -29,7 +29,7 @@ export function createSchedule(services) {
 
   /** As every invitee may see them: a stand is named only once it is published. */
   async function published(seminars) {
-    const recordings = await services.streams?.recordingUrls(seminars);
+    const recordings = await services.streams.recordingUrls(seminars);
     return Promise.all(
       seminars.map(async ({people: _people, ...seminar}) => {
         const {id, eventId, exhibitorId} = seminar;
@@ -41,7 +41,7 @@ export function createSchedule(services) {
           roomName: `seminar-${id}`,
           exhibitorId: stand?.id ?? null,
           standName: stand?.companyName ?? null,
-          recordingUrl: recordings?.get(id) ?? null,
+          recordingUrl: recordings.get(id) ?? null,
         };
       }),
     );

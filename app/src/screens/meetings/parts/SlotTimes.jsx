@@ -2,12 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import MoonIcon from 'react-native-heroicons/solid/MoonIcon';
 import {isNight} from '@exhibition/rules/slots';
-import {
-  dayOf,
-  formatInstant,
-  offsetMinutes,
-  zoneLabel,
-} from '@exhibition/rules/time';
+import {dayOf, offsetMinutes} from '@exhibition/rules/time';
 import Tag from '../../../components/ui/Tag';
 import Text from '../../../components/ui/Text';
 import useCurrentEvent from '../../../hooks/useCurrentEvent';
@@ -16,7 +11,7 @@ import {space} from '../../../theme';
 import useMeetingTime from './useMeetingTime';
 
 /** A slot on the chosen clock, then on each other clock that matters and reads differently. */
-export default function SlotTimes({slot, minutes, theirZone}) {
+export default function SlotTimes({slot, minutes, theirZone, children}) {
   const {t} = useTranslation();
   const {event} = useCurrentEvent();
   const own = useTime();
@@ -38,8 +33,7 @@ export default function SlotTimes({slot, minutes, theirZone}) {
   ].filter(Boolean);
 
   function reading(zone) {
-    const format = style =>
-      formatInstant(slot, {zone, language: time.language}, style);
+    const format = style => time.formatIn(zone, slot, style);
     return dayOf(slot, zone) === time.dayOf(slot)
       ? format('time')
       : t('meetings.time.onDay', {
@@ -69,10 +63,11 @@ export default function SlotTimes({slot, minutes, theirZone}) {
         <Text key={whose} variant="caption" color="muted">
           {t(`meetings.clock.${whose}`, {
             time: reading(zone),
-            zone: zoneLabel(slot, zone),
+            zone: time.zoneLabel(slot, zone),
           })}
         </Text>
       ))}
+      {children}
     </View>
   );
 }
