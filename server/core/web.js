@@ -29,7 +29,7 @@ export async function serveWeb(app, webDir) {
     if (!isPage(request)) {
       throw new Refusal('not_found');
     }
-    const [, build = '.'] = /^\/(console|vr)(\/|\?|$)/.exec(request.url) ?? [];
-    return reply.sendFile(`${build}/index.html`);
+    const [, build] = /^\/(console|vr)(\/|\?|$)/.exec(request.url) ?? [];
+    return reply.sendFile(build ? `${build}/index.html` : 'index.html');
   });
 }

@@ -19,7 +19,7 @@ export function readTime(reading, zone) {
   return {wall, instants, instant};
 }
 
-function readingOf(instant, zone) {
+export function readingOf(instant, zone) {
   const wall = wallClock(instant, zone);
   const [, later] = instantsAt(wall, zone);
   return later
