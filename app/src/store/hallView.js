@@ -11,7 +11,13 @@ const choice = declareSetting({name: 'hall.view', version: 1});
 
 const hallView = createSlice({
   name: 'hallView',
-  initialState: {view: null, hasFailed: false, place: null, soughtId: null},
+  initialState: {
+    view: null,
+    hasFailed: false,
+    place: null,
+    hasMoved: false,
+    soughtId: null,
+  },
   reducers: {
     viewDecided(state, {payload}) {
       state.view ??= payload;
@@ -22,7 +28,12 @@ const hallView = createSlice({
       hasFailed: false,
     }),
     drawingFailed: state => ({...state, view: AS_LIST, hasFailed: true}),
-    placeReached: (state, {payload}) => ({...state, place: payload}),
+    // The first place is where the page put the visitor.
+    placeReached: (state, {payload}) => ({
+      ...state,
+      place: payload,
+      hasMoved: Boolean(state.place),
+    }),
     // One look at the hall is not a choice, so it is not remembered.
     standSought: (state, {payload}) => ({
       ...state,
@@ -35,6 +46,7 @@ const hallView = createSlice({
     selectHallView: state => state.view,
     selectDrawingFailed: state => state.hasFailed,
     selectPlace: state => state.place,
+    selectHasMoved: state => state.hasMoved,
     selectSoughtId: state => state.soughtId,
   },
 });
@@ -47,6 +59,7 @@ export const {
   selectHallView,
   selectDrawingFailed,
   selectPlace,
+  selectHasMoved,
   selectSoughtId,
 } = hallView.selectors;
 

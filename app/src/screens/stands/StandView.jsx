@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {columnStyle} from '../../components/ui/screenWidth';
+import useAreas from '../../hooks/useAreas';
 import useWide from '../../hooks/useWide';
 import {selectPeopleOnline} from '../../store/standWatching';
 import {space} from '../../theme';
@@ -20,6 +21,7 @@ export default function StandView({stand, preview}) {
   const ways = preview ? undefined : allWays;
   const isSpread = useWide() && !preview;
   const {categoryNames} = useHall();
+  const sections = useAreas('standSections');
   const people = useSelector(selectPeopleOnline);
   const present = stand.staff.filter(({userId}) => people[userId]);
   return (
@@ -43,6 +45,10 @@ export default function StandView({stand, preview}) {
             />
           </View>
           <View style={[styles.stack, isSpread && styles.aside]}>
+            {!preview &&
+              sections.map((Section, index) => (
+                <Section key={index} stand={stand} />
+              ))}
             <Documents documents={stand.documents} />
             {!preview && <Team stand={stand} present={present} />}
           </View>

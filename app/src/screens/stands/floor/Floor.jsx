@@ -7,6 +7,7 @@ import HallPage from '../../../components/hall/HallPage';
 import useBottomInset from '../../../hooks/useBottomInset';
 import {
   drawingFailed,
+  selectHasMoved,
   selectPlace,
   selectSoughtId,
   standReached,
@@ -34,7 +35,7 @@ export default function Floor({
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
   const soughtId = useSelector(selectSoughtId);
-  const hasMoved = useSelector(state => Boolean(selectPlace(state)));
+  const hasMoved = useSelector(selectHasMoved);
   const isAbove = useSelector(state => Boolean(selectPlace(state)?.overview));
   const found = useFound(index, filters, onFilter);
   const page = useWalkablePage({

@@ -23,6 +23,7 @@ export default function FloorButtons({hint, isAbove, onOverview, canEnterVr}) {
         {canEnterVr && (
           <Button
             compact
+            variant="tonal"
             icon={CubeTransparentIcon}
             label={t('vr.open')}
             onPress={() => Linking.openURL(`/vr/events/${eventId}`, '_self')}
@@ -31,6 +32,7 @@ export default function FloorButtons({hint, isAbove, onOverview, canEnterVr}) {
         )}
         <Button
           compact
+          variant="tonal"
           icon={isAbove ? ArrowDownIcon : MapIcon}
           label={isAbove ? t('stands.floor.walk') : t('stands.floor.overview')}
           onPress={onOverview}
@@ -58,5 +60,9 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
-  button: {borderRadius: radii.pill, ...shadows.raised},
+  button: {
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    ...shadows.raised,
+  },
 });

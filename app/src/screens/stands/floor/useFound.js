@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import useSettledText from '../../../hooks/useSettledText';
 import {NO_FILTERS, isFiltered} from '../hall/filters';
 import {useSearchText} from '../hall/SearchText';
 import useMatches from '../hall/useMatches';
@@ -10,7 +9,6 @@ import useMatches from '../hall/useMatches';
  */
 export default function useFound(index, filters, onFilter) {
   const [query, setText] = useSearchText(text => text.trim());
-  const settled = useSettledText(query);
   const {stands: matches, isWaiting} = useMatches(index, query);
   const hasFilter = isFiltered(filters);
   const stands = useMemo(() => {
@@ -25,6 +23,6 @@ export default function useFound(index, filters, onFilter) {
     setText('');
   }
 
-  const asked = settled + (hasFilter ? JSON.stringify(filters) : '');
+  const asked = query + (hasFilter ? JSON.stringify(filters) : '');
   return {stands, asked, isWaiting, onClear};
 }

@@ -12,18 +12,8 @@ const LOGO_SIZE = 50;
 const BLANK = '\u00a0';
 
 function Words({text, variant, weight, style}) {
-  const font = textStyle(text, variant, weight);
   return (
-    <span
-      dir="auto"
-      style={{
-        ...font,
-        lineHeight:
-          typeof font.lineHeight === 'number'
-            ? `${font.lineHeight}px`
-            : font.lineHeight,
-        ...style,
-      }}>
+    <span dir="auto" style={{...textStyle(text, variant, weight), ...style}}>
       {text}
     </span>
   );

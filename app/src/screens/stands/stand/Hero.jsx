@@ -64,7 +64,8 @@ export default function Hero({stand, isSpread}) {
 
 const styles = StyleSheet.create({
   booth: {height: 360, overflow: 'hidden'},
-  tall: {height: 420},
+  // Here the booth fills the height, so the profile card covers less of it.
+  tall: {height: 400, marginBottom: OVERLAP - space.lg},
   hero: {
     alignItems: 'center',
     overflow: 'hidden',

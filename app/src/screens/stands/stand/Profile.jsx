@@ -34,14 +34,17 @@ export default function Profile({
           {stand.companyName}
         </Text>
         <View style={[styles.tags, !isSpread && styles.centred]}>
-          {Boolean(categoryName) && <Tag label={categoryName} />}
-          <Tag icon={MapPinIcon} label={positionLabel(stand)} />
-          {staffOnline > 0 && (
-            <Tag
-              tone="success"
-              label={t('stands.hall.online', {number: staffOnline})}
-            />
-          )}
+          <View
+            style={[styles.tags, styles.facts, !isSpread && styles.centred]}>
+            {Boolean(categoryName) && <Tag label={categoryName} />}
+            <Tag icon={MapPinIcon} label={positionLabel(stand)} />
+            {staffOnline > 0 && (
+              <Tag
+                tone="success"
+                label={t('stands.hall.online', {number: staffOnline})}
+              />
+            )}
+          </View>
           {ways && <ShowInHall stand={stand} ways={ways} />}
         </View>
       </View>
@@ -68,6 +71,7 @@ const styles = StyleSheet.create({
   words: {gap: space.sm},
   grow: {flex: 1},
   tags: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6},
+  facts: {flexShrink: 1},
   centred: {justifyContent: 'center'},
   side: {width: 400},
 });
