@@ -1,4 +1,3 @@
-import {LANGUAGES} from '@exhibition/rules/languages';
 import {DAY, HOUR, toIso} from '@exhibition/rules/time';
 import {found} from '../../core/replies.js';
 
@@ -29,7 +28,7 @@ export function createSample(services) {
       .where('name', '=', MILESTONE)
       .executeTakeFirst();
 
-  async function openShow(name) {
+  async function openShow(name, languages) {
     const {accounts, events} = services;
     const email = SAMPLE_ADDRESSES.organiser;
     const users = await accounts.findOrCreate(
@@ -42,10 +41,10 @@ export function createSample(services) {
     const {id} = await events.create(userId, {
       name,
       status: 'open',
-      startsAt: toIso(start),
+      startsAt: toIso(start - 2 * DAY),
       endsAt: toIso(start + LIVE_FOR),
       timezone: 'Europe/Berlin',
-      languages: LANGUAGES,
+      languages,
       isSample: 1,
     });
     return access.enter({userId}, id);
@@ -53,10 +52,12 @@ export function createSample(services) {
 
   async function build() {
     // Loaded here, since most starts never need the content and its artwork.
-    const {showName, stands} = await import('./content/index.js');
+    const {languages, showName, stands} = await import('./content/index.js');
     const {dressSampleStands} = await import('./stands.js');
+    const {addSampleSeminars} = await import('./seminars.js');
+    const {addSampleHistory} = await import('./statsHistory.js');
     const {accounts, events} = services;
-    const organiser = await openShow(showName);
+    const organiser = await openShow(showName, languages);
     const invite = invitee => events.invitations.invite(organiser, invitee);
 
     const staff = [];
@@ -72,6 +73,8 @@ export function createSample(services) {
       staff.push(await access.enter({userId}, organiser.eventId));
     }
     await dressSampleStands(services, {organiser, staff});
+    await addSampleSeminars(services, {organiser, staff});
+    await addSampleHistory(services, organiser.event);
     await invite({
       email: SAMPLE_ADDRESSES.visitor,
       name: 'Noor Haddad',

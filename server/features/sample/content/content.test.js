@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {DEFAULT_LANGUAGE, LANGUAGES} from '@exhibition/rules/languages';
+import {DEFAULT_LANGUAGE} from '@exhibition/rules/languages';
 import {TEXT_LIMITS} from '@exhibition/rules/limits';
 import {countCharacters} from '@exhibition/rules/text';
 import {PDFDocument} from 'pdf-lib';
 import sharp from 'sharp';
 import {bannerSvg, brochurePdf, logoSvg, productSvg} from '../art/index.js';
-import {categories, showName, stands} from './index.js';
+import {categories, languages, showName, stands} from './index.js';
 
 function assertFits(text, limit, label) {
   assert.ok(text, `${label} is missing`);
@@ -14,7 +14,7 @@ function assertFits(text, limit, label) {
 }
 
 function assertFitsInEveryLanguage(record, field, limit) {
-  for (const language of LANGUAGES) {
+  for (const language of languages) {
     const version =
       language === DEFAULT_LANGUAGE ? record : record.translations[language];
     assertFits(version?.[field], limit, `${language} of "${record[field]}"`);

@@ -11,9 +11,10 @@ const CATEGORY_KEYS = [
   'garden',
 ];
 
-const sections = CATEGORY_KEYS.map(key =>
-  JSON.parse(readFileSync(new URL(`${key}.json`, import.meta.url), 'utf8')),
-);
+const read = name =>
+  JSON.parse(readFileSync(new URL(`${name}.json`, import.meta.url), 'utf8'));
+
+const sections = CATEGORY_KEYS.map(read);
 
 export const showName = 'Future Living Expo';
 
@@ -27,3 +28,9 @@ export const categories = sections.map(({key, name, translations}) => ({
 export const stands = sections.flatMap(section =>
   section.stands.map(stand => ({...stand, category: section.key})),
 );
+
+/** The languages in which all of the content is written. */
+export const languages = ['en', 'de', 'ar', 'ja'];
+
+/** A talk's `stand`, and its interpreter's, is a stand's `key`. `day` counts from today. */
+export const talks = read('seminars');
