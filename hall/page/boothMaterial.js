@@ -63,9 +63,11 @@ const fragment = /* glsl */ `
 
     if (look.z < 0.5) {
       float light = textureLod(lightMap, uvs.xy, 0.0).r * BRIGHTEST;
+      // Pictures are spared most of a lamp's glare, which would wash them out.
+      light = min(light, mix(0.9, light, look.w > 0.5 ? 0.2 : 0.7));
       // Shade is cool and lamps are warm. Their glare shows on dark paint too.
       colour *= light * mix(vec3(0.93, 0.97, 1.06), vec3(1.07, 1.05, 1.01), smoothstep(0.5, 1.0, light));
-      colour += vec3(0.42, 0.38, 0.3) * pow(max(light - 0.85, 0.0), 1.5);
+      colour += vec3(0.8, 0.72, 0.58) * (1.0 - min(colour, 1.0)) * pow(max(light - 0.85, 0.0), 1.5);
     } else if (look.x > 1.5 && look.w < 0.5) {
       colour = mix(colour, vec3(1.0), 0.3);
     }

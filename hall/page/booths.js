@@ -5,7 +5,6 @@ import {boothMaterial} from './boothMaterial.js';
 import {chooseLevels} from './detail.js';
 import {createInstances} from './instances.js';
 import {flatCard, loadModel} from './models.js';
-import {colourOf} from './shading.js';
 
 /** The building, signs and pins take less than 7,000 more. */
 const TRIANGLES = 43_000;
@@ -67,14 +66,13 @@ export function createBooths(sheetTextures) {
         }))
         .filter(({stand, isBroken}) => stand || !isBroken);
       chooseLevels(shown, TRIANGLES).forEach((level, n) => {
-        const {x, z, stand, sheet, isDimmed, batches} = shown[n];
+        const {x, z, colours, sheet, isDimmed, batches} = shown[n];
         batches[level].add(
           x,
           z,
           isDimmed ? 1 : 0,
           sheet ? 1 + Number(sheet.isNear) : 0,
-          ...colourOf(stand?.colorPrimary ?? '#ffffff'),
-          ...colourOf(stand?.colorSecondary ?? '#ffffff'),
+          ...colours,
           ...(sheet?.area ?? NO_TILE),
         );
       });

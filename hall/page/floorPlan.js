@@ -69,12 +69,12 @@ export function planFloor(stands, {isFurnished = true} = {}) {
   }
   const plots = [...byCell.values(), ...foyer];
 
-  const isFree = (x, z) =>
+  const isFree = (x, z, among = plots) =>
     x > bounds.left + 1 &&
     x < bounds.right - 1 &&
     z > bounds.back + 1 &&
     z < bounds.front - 1 &&
-    plots.every(
+    among.every(
       plot =>
         Math.abs(x - plot.x) >= BOOTH.width / 2 + ELBOW_ROOM ||
         Math.abs(z - plot.z) >= BOOTH.depth / 2 + ELBOW_ROOM,
@@ -95,12 +95,16 @@ export function planFloor(stands, {isFurnished = true} = {}) {
 
     /** How far a straight walk gets before a booth or a wall is in the way. */
     walk(from, to) {
-      const strides = Math.ceil(Math.hypot(to.x - from.x, to.z - from.z) / 0.1);
+      const metres = Math.hypot(to.x - from.x, to.z - from.z);
+      const strides = Math.ceil(metres / 0.1);
+      const near = plots.filter(
+        ({x, z}) => Math.hypot(x - from.x, z - from.z) < metres + BOOTH.width,
+      );
       let reached = {x: from.x, z: from.z};
       for (let stride = 1; stride <= strides; stride++) {
         const x = MathUtils.lerp(from.x, to.x, stride / strides);
         const z = MathUtils.lerp(from.z, to.z, stride / strides);
-        if (!isFree(x, z)) {
+        if (!isFree(x, z, near)) {
           break;
         }
         reached = {x, z};

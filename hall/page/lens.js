@@ -8,7 +8,7 @@ const WIDTH_WANTED = degToRad(62);
 
 /** The tangents of half the view's width and height, before zoom. */
 export function halfView(aspect) {
-  const up = clamp(Math.tan(WIDTH_WANTED / 2) / aspect, 0.56, 1.15);
+  const up = clamp(Math.tan(WIDTH_WANTED / 2) / aspect, 0.56, 0.95);
   return {across: up * aspect, up};
 }
 

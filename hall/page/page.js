@@ -35,6 +35,7 @@ export function createPage(renderer, send) {
   const reported = new Set();
   let plan, title, visitor, templates, lastPlace;
   let hasDrawn = false;
+  let isLoading = false;
 
   function pick(spot) {
     const raycaster = new Raycaster();
@@ -128,13 +129,25 @@ export function createPage(renderer, send) {
       send('place', {place: lastPlace});
     }
     const isUnfinished = isMoving || isBehind || Boolean(extra?.isBehind);
-    canvas.setAttribute('aria-busy', isUnfinished || pictures.isWaiting());
+    canvas.setAttribute(
+      'aria-busy',
+      isUnfinished || isLoading || pictures.isWaiting(),
+    );
     return isUnfinished;
   }
 
-  async function show(next, nextTitle) {
+  /** Gives the names of the broken models that each plan needs. */
+  async function prepare(plans) {
+    isLoading = true;
     redraw();
-    for (const name of await scenery.prepare(next)) {
+    const broken = await Promise.all(plans.map(scenery.prepare));
+    isLoading = false;
+    return broken;
+  }
+
+  async function show(next, nextTitle) {
+    const [broken] = await prepare([next]);
+    for (const name of broken) {
       const template = TEMPLATES.indexOf(name) + 1;
       const ids = next.plots
         .filter(({stand}) => stand?.template === template)
@@ -191,7 +204,7 @@ export function createPage(renderer, send) {
 
     async drawTemplates({stand, width, height}) {
       const plans = plansForTemplates(stand);
-      await Promise.all(plans.map(scenery.prepare));
+      await prepare(plans);
       templates = {plans, width, height};
       redraw();
     },

@@ -4,6 +4,7 @@ import {ROOF} from '../dimensions.js';
 import {createBooths, modelOf} from './booths.js';
 import {createBuilding} from './building/index.js';
 import {createPins} from './pins.js';
+import {colourOf} from './shading.js';
 import {createSheets} from './sheets.js';
 import {createSigns} from './signs.js';
 
@@ -52,6 +53,12 @@ export function createScenery(renderer, pictures) {
       // Towers and hanging signs rise above the box that can be tapped.
       plots = plan.plots.map(plot => ({
         ...plot,
+        colours: plot.stand
+          ? [
+              ...colourOf(plot.stand.colorPrimary),
+              ...colourOf(plot.stand.colorSecondary),
+            ]
+          : Array(6).fill(1),
         reach: plot.box
           .clone()
           .expandByPoint(new Vector3(plot.x, ROOF, plot.z)),
@@ -64,7 +71,7 @@ export function createScenery(renderer, pictures) {
       highlighted = ids ? new Set(ids) : undefined;
     },
 
-    /** Gives the pictures that are `needed`, and whether painting them `isBehind`. */
+    /** Readies the scene for this camera, and gives the state of the sheets' streaming. */
     fitTo(camera) {
       eye.setFromMatrixPosition(camera.matrixWorld);
       const sightings = sightingsFrom(camera);

@@ -152,6 +152,8 @@ export function createSigns(renderer) {
       name.show(title ? [{...TITLE, x, z: z + 0.8, text: title}] : []);
     },
     update(eye, frustum) {
+      // From above it would hide the first row.
+      name.mesh.material.visible = eye.y < ROOF;
       ways.show(
         crossings
           .filter(({sphere}) => frustum.intersectsSphere(sphere))

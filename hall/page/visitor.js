@@ -11,10 +11,18 @@ const LEVEL = {pitch: 0.06, zoom: 1};
 const ZOOM = [0.8, 3];
 const ABOVE = {pitch: -0.85, zoom: 1.6};
 const DISTANCE = [20, 330];
+/** A large hall is first shown from no further than stands can be told apart. */
+const FIRST_DISTANCE = 120;
 const OVER_BOOTHS = 5.5;
 const WALKING_SPEED = 5;
 const TURNING_SPEED = 1.7;
 const NUMBERS = ['x', 'z', 'yaw', 'pitch', 'zoom', 'distance'];
+
+/** Keeps `value ± half` between the limits, or in their middle if it cannot fit. */
+const within = (value, half, [low, high]) =>
+  high - low < 2 * half
+    ? (low + high) / 2
+    : clamp(value, low + half, high - half);
 
 const poseAt = place =>
   place.overview
@@ -89,21 +97,19 @@ export function createVisitor(firstPlan, saved, view) {
   replan(plan);
 
   function rise() {
-    const {left, right, back, front} = plan.bounds;
+    const {left, right, back} = plan.bounds;
+    const front = plan.entrance.z;
     const {across, up} = halfView(view.aspect);
-    const whole =
-      ABOVE.zoom *
-      Math.max((right - left) / across / 2, (front - back) / up / 2.4);
-    // A large hall is shown from no higher than stands can be told apart.
-    const isLarge = whole > 150;
+    // The floor that is in view to each side, and ahead or behind, for each metre of distance.
+    const [wide, deep] = [across / ABOVE.zoom, (1.15 * up) / ABOVE.zoom];
+    const whole = Math.max((right - left) / wide, (front - back) / deep) / 2;
+    const distance = clamp(whole, DISTANCE[0], FIRST_DISTANCE);
     travel({
       overview: true,
       yaw: 0,
-      distance: clamp(whole, DISTANCE[0], 150),
-      x: isLarge ? place.x : (left + right) / 2,
-      z: isLarge
-        ? clamp(place.z, back, Math.max(back, front - 70))
-        : (back + front) / 2 - 2,
+      distance,
+      x: within(place.x, wide * distance, [left, right]),
+      z: within(place.z, deep * distance, [back, front]),
       cameFrom: {x: place.x, z: place.z, yaw: place.yaw},
     });
   }
@@ -165,12 +171,16 @@ export function createVisitor(firstPlan, saved, view) {
     },
 
     goTo({x, z}) {
-      const spot = {x, z: z + BOOTH.depth / 2 + AISLE - 0.8};
+      const gap = AISLE - 0.8;
+      const spot = {x, z: z + BOOTH.depth / 2 + gap};
+      const fitting =
+        (halfView(view.aspect).across * gap) / (BOOTH.width * 0.54);
+      const zoom = clamp(fitting, ZOOM[0], 1);
       const reached = plan.walk(place, spot);
       const isClear =
         place.overview || Math.hypot(reached.x - x, reached.z - spot.z) < 0.1;
       travel(
-        {...spot, ...LEVEL, yaw: 0, overview: false},
+        {...spot, ...LEVEL, zoom, yaw: 0, overview: false},
         {lift: isClear ? 0 : OVER_BOOTHS},
       );
     },

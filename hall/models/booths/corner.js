@@ -31,11 +31,11 @@ export function corner(kit) {
       });
     });
 
-    kit.box('primary', [0.1, 3, 2.03], [5.8, 0.7, 0.4], {top: 'white'});
-    kit.box('white', [2.8, 3.3, -0.11], [0.4, 0.4, 3.88]);
+    kit.box('primary', [0, 3, 2.05], [6.02, 0.72, 0.4], {top: 'white'});
+    kit.box('white', [2.8, 3.3, -0.1], [0.4, 0.4, 3.9]);
     kit.box('secondary', [2.8, 0, 2.03], [0.3, 3, 0.3]);
-    kit.panel('name', [0, 3.05, 2.23], [4.8, 0.6]);
-    kit.panel('glow', [0, 2.97, 2.23], [6, 0.05]);
+    kit.panel('name', [0, 3.06, 2.25], [4.8, 0.6]);
+    kit.panel('glow', [0, 2.97, 2.25], [6, 0.05]);
 
     framed(kit, 'litBanner', [-0.75, 1.05, BACK], [3.5, 1.75], 'white');
     kit.upTo(1, () => kit.panel('black', [2.15, 0, BACK], [1.6, HEIGHT]));

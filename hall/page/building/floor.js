@@ -28,9 +28,7 @@ const fragment = /* glsl */ `
     float pile = 1.0 + 0.15 * specks(at, 0.011, pixel) + 0.05 * specks(at.yx + at * 0.4, 0.035, pixel);
 
     vec3 colour;
-    if (fromRunner < 0.0) {
-      colour = mix(${glsl('#a5283a')}, ${glsl('#dcb45c')}, line(fromRunner + 0.16, 0.05, pixel)) * pile;
-    } else if (intoFoyer > 0.0) {
+    if (intoFoyer > 0.0) {
       float joints = max(line(repeat(at.x, 1.2), 0.012, pixel), line(repeat(intoFoyer, 1.2), 0.012, pixel));
       float stone = specks(vec2(at.x, intoFoyer), 1.2, pixel * 4.0) + specks(at, 0.014, pixel);
       colour = ${glsl('#c5c4c2')} * (1.0 + 0.06 * stone - 0.3 * joints);
@@ -42,6 +40,10 @@ const fragment = /* glsl */ `
       colour = mix(colour, ${glsl('#8a909c')}, clamp((0.55 - fromBlock) / pixel + 0.5, 0.0, 1.0));
       colour = mix(colour, ${glsl('#d5d8de')}, line(fromBlock - 0.55, 0.05, pixel)) * pile;
     }
+
+    float across = max(fwidth(at.x), fwidth(fromRunner));
+    vec3 runner = mix(${glsl('#a5283a')}, ${glsl('#dcb45c')}, line(fromRunner + 0.16, 0.05, across));
+    colour = mix(colour, runner * pile, clamp(0.5 - fromRunner / across, 0.0, 1.0));
 
     vec2 toWall = min(at - walls.xy, walls.zw - at);
     float pools = cos(inBlock.y * 6.283 / PITCH_Z) * -0.05 + cos(at.x * 1.523) * cos(at.y * 1.142) * 0.045;

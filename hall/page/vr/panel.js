@@ -16,18 +16,30 @@ import {
 const [WIDTH, HEIGHT] = [1024, 768];
 const METRES = 1.3;
 const DISTANCE = 1.5;
+const BELOW_EYES = 0.15;
 const EDGE = 40;
 const LINES = 6;
 const PRODUCTS = 4;
 
 /** Each is `[x, y, width, height]` on the panel. */
-export const BUTTONS = {
+const BUTTONS = {
   save: [40, 664, 240, 72],
   open: [296, 664, 300, 72],
   more: [612, 664, 140, 72],
   close: [768, 664, 216, 72],
   exit: [40, 664, 400, 72],
 };
+
+/** Where a button is from the eye that opened the panel: metres to the right, up and ahead. */
+export function buttonOffset(name) {
+  const [x, y, width, height] = BUTTONS[name];
+  const perPixel = METRES / WIDTH;
+  return {
+    right: (x + width / 2 - WIDTH / 2) * perPixel,
+    up: (HEIGHT / 2 - y - height / 2) * perPixel - BELOW_EYES,
+    ahead: DISTANCE,
+  };
+}
 
 /** Breaks between words, or anywhere in a word that is longer than the line. */
 function wrap(pen, text, width) {
@@ -179,7 +191,7 @@ export function createPanel(pictures, view) {
       const ahead = new Vector3(heading.x, 0, heading.z).setLength(DISTANCE);
       mesh.position.copy(eye).add(ahead);
       mesh.lookAt(eye);
-      mesh.position.y -= 0.15;
+      mesh.position.y -= BELOW_EYES;
       mesh.updateMatrixWorld();
       mesh.visible = true;
     },
