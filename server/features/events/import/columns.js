@@ -67,12 +67,14 @@ function matchByHeading(columns, matched) {
       matched[column.headedAs] ??= column;
     }
   }
-  // Beside a first name, "Name" is the last name, unless it holds the first name as well.
+  // Beside one half of a name, "Name" is the other half ("Vorname, Name" and "Nombre, Apellidos"),
+  // unless it holds the first as well.
   const {name, firstName, lastName} = matched;
-  const repeatsFirstName = () =>
-    firstName.values.some(first => name.values[0]?.includes(first));
-  if (name && firstName && !lastName && !repeatsFirstName()) {
-    matched.lastName = name;
+  const half = firstName ?? lastName;
+  const repeatsHalf = () =>
+    half.values.some(part => name.values[0]?.includes(part));
+  if (name && half && !(firstName && lastName) && !repeatsHalf()) {
+    matched[firstName ? 'lastName' : 'firstName'] = name;
     delete matched.name;
   }
 }

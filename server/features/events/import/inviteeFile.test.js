@@ -174,9 +174,9 @@ describe('columns', () => {
   );
 
   test('a language that is not offered is noted, and the row goes in', async () => {
-    const {items} = await read('email,language\na@example.com,French');
+    const {items} = await read('email,language\na@example.com,Swedish');
     assert.deepEqual(items, [
-      {line: 2, email: 'a@example.com', unknownLanguage: 'French'},
+      {line: 2, email: 'a@example.com', unknownLanguage: 'Swedish'},
     ]);
   });
 });

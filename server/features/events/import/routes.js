@@ -1,4 +1,3 @@
-import {Refusal, invalidField} from '@exhibition/rules/errors';
 import {inviteeInput} from '@exhibition/rules/invitations';
 import {importOptionsInput} from '@exhibition/rules/inviteeFile';
 import {INVITEE_FILE} from '@exhibition/rules/limits';
@@ -11,6 +10,7 @@ import {
   yesNo,
 } from '../../../core/replies.js';
 import {route} from '../../../core/routes.js';
+import {uploadedBytes} from '../../../core/uploadedBytes.js';
 import {createFileReader} from './reader.js';
 
 const INVITEE_FIELDS = Object.keys(inviteeInput.fields);
@@ -39,20 +39,6 @@ const file = record({
   columns: many(record({heading: text, samples: many(text), field: maybeText})),
 });
 
-async function uploadedBytes(request) {
-  const part = await request.file({limits: {fileSize: INVITEE_FILE.bytes}});
-  if (!part) {
-    throw invalidField('file', 'required');
-  }
-  try {
-    return await part.toBuffer();
-  } catch (error) {
-    throw part.file.truncated
-      ? new Refusal('file_too_large', {max: INVITEE_FILE.bytes})
-      : error;
-  }
-}
-
 const inviteeOf = ({email, name, role, company, locale}) => ({
   email,
   name,
@@ -67,7 +53,10 @@ export function importRoutes({events, realtime}) {
   async function importFile(request) {
     const {caller, query} = request;
     const {dryRun = false} = query;
-    const reading = await readFile(await uploadedBytes(request), query);
+    const reading = await readFile(
+      await uploadedBytes(request, INVITEE_FILE.bytes),
+      query,
+    );
     const ready = reading.items.filter(({outcome}) => !outcome);
     const results = await events.invitations.inviteMany(
       caller,
