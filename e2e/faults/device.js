@@ -88,6 +88,10 @@ export async function startDevice(t, server, show, person) {
       reconnectionDelay: 20,
       reconnectionDelayMax: 200,
     });
+    // As the app does: Socket.IO gives up on a server that has turned it away.
+    const redial = () =>
+      setTimeout(() => life.isOver || client.active || client.connect(), 100);
+    client.on('connect_error', redial).on('disconnect', redial);
     Object.assign(device, {
       outbox: [],
       thread: {messages: []},
