@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import {readableTextOn} from '@exhibition/rules/colours';
 import {STAND_PALETTE} from '@exhibition/rules/standPalette';
+import {plainDigits} from '@exhibition/rules/text';
 import Icon from '../../../components/ui/Icon';
 import Tappable from '../../../components/ui/Tappable';
 import Text from '../../../components/ui/Text';
@@ -12,7 +13,8 @@ import useFormField from '../../../components/ui/useFormField';
 import {colors, radii, sizes, space} from '../../../theme';
 
 // Brand guides give a colour with or without its `#`.
-const asCode = typed => `#${typed.replace(/[#\s]/g, '').toUpperCase()}`;
+const asCode = typed =>
+  `#${plainDigits(typed).replace(/[#\s]/g, '').toUpperCase()}`;
 
 /** A colour's code, a sample of text on `shown`, and the named colours. */
 export default function ColourField({name, label, shown}) {
@@ -26,7 +28,6 @@ export default function ColourField({name, label, shown}) {
           ref={inputRef}
           kind="code"
           autoComplete="off"
-          dir="ltr"
           {...{label, value, error}}
           onChangeText={typed => onChange(asCode(typed))}
           style={styles.input}
