@@ -31,6 +31,8 @@ jest.mock('expo-image', () => {
   const {createElement} = require('react');
   const Image = props => createElement('Image', props);
   Image.prefetch = jest.fn(async () => true);
+  Image.clearMemoryCache = jest.fn(async () => true);
+  Image.clearDiskCache = jest.fn(async () => true);
   return {Image};
 });
 

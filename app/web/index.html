@@ -9,6 +9,8 @@
     <meta name="robots" content="noindex" />
     <title>Exhibition</title>
     <link rel="icon" type="image/svg+xml" href="/favicon.svg" />
+    <link rel="apple-touch-icon" href="/icons/maskable.png" />
+    <link rel="manifest" href="/manifest.json" />
     <link rel="stylesheet" href="/page.css" />
   </head>
   <body>

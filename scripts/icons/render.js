@@ -1,4 +1,4 @@
-// Renders mark.svg into the native projects' icons and launch screens: npm run icons
+// Renders mark.svg into the icons and launch screens of the phone and web apps: npm run icons
 import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -50,3 +50,7 @@ for (const [name, scale] of Object.entries(DENSITIES)) {
     `${ANDROID}/drawable-${name}/launch_mark.png`,
   );
 }
+for (const pixels of [192, 512]) {
+  await save(draw(plainIcon(16), pixels), `web/public/icons/${pixels}.png`);
+}
+await save(draw(plainIcon(0), 512), 'web/public/icons/maskable.png');

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {SECOND} from '@exhibition/rules/time';
 import Slot from '../components/Slot';
+import {keepOfflineCopy} from '../platform/offlineCopy';
 import {tabs} from './areas';
 import {preloadScreen} from './lazyScreen';
 
@@ -11,12 +12,22 @@ const PRELOAD_DELAY = 2 * SECOND;
 export default function Background({screens}) {
   // A browser must have the other screens' code before its connection drops.
   useEffect(() => {
-    const preload = () =>
-      Promise.allSettled(
+    let isOpen = true;
+    let stopKeeping;
+    async function preload() {
+      const outcomes = await Promise.allSettled(
         [...tabs, ...screens].map(({load}) => preloadScreen(load)),
       );
+      if (isOpen && outcomes.every(({status}) => status === 'fulfilled')) {
+        stopKeeping = keepOfflineCopy();
+      }
+    }
     const timer = setTimeout(preload, PRELOAD_DELAY);
-    return () => clearTimeout(timer);
+    return () => {
+      isOpen = false;
+      clearTimeout(timer);
+      stopKeeping?.();
+    };
   }, [screens]);
 
   return <Slot name="background" />;

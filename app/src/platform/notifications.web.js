@@ -1,8 +1,12 @@
-// A browser notifies only while a tab is open. Safari on iOS has no Notification at all.
+// A browser notifies only while a tab is open. Safari on iOS has Notification only once
+// the app is on the home screen.
 const {Notification} = window;
+const {serviceWorker} = window.navigator;
 
 // A longer delay overflows and fires at once.
 const LONGEST_TIMER = 2 ** 31 - 1;
+
+const ICON = '/icons/192.png';
 
 const shown = new Map();
 const timers = new Map();
@@ -11,6 +15,30 @@ function open(path) {
   window.focus();
   window.history.pushState(null, '', path);
   window.dispatchEvent(new window.PopStateEvent('popstate'));
+}
+
+serviceWorker?.addEventListener('message', ({data}) => open(data.path));
+
+function showInPage({id, title, body, path}) {
+  // The tag makes several tabs show one notification between them.
+  const notification = new Notification(title, {body, tag: id, icon: ICON});
+  notification.onclick = () => {
+    notification.close();
+    open(path);
+  };
+  return notification;
+}
+
+async function showThroughWorker({id, title, body, path}) {
+  const worker = await serviceWorker.getRegistration();
+  await worker.showNotification(title, {
+    body,
+    tag: id,
+    icon: ICON,
+    data: {path},
+  });
+  const [notification] = await worker.getNotifications({tag: id});
+  return notification;
 }
 
 function cancel(id) {
@@ -25,14 +53,13 @@ export const notifications = {
   ask: async () => (await Notification?.requestPermission()) === 'granted',
   openSettings: undefined,
 
-  async show({id, title, body, path}) {
-    // The tag makes several tabs show one notification between them.
-    const notification = new Notification(title, {body, tag: id});
-    notification.onclick = () => {
-      notification.close();
-      open(path);
-    };
-    shown.set(id, notification);
+  async show(content) {
+    try {
+      shown.set(content.id, showInPage(content));
+    } catch {
+      // Phone browsers let only a service worker notify.
+      shown.set(content.id, await showThroughWorker(content));
+    }
   },
 
   async schedule(notification, at) {
@@ -50,5 +77,11 @@ export const notifications = {
 
   scheduledIds: async () => [...timers.keys()],
   cancel: async id => cancel(id),
-  cancelAll: async () => [...timers.keys(), ...shown.keys()].forEach(cancel),
+
+  async cancelAll() {
+    [...timers.keys(), ...shown.keys()].forEach(cancel);
+    // The worker's notifications outlast the page that made them.
+    const worker = await serviceWorker?.getRegistration();
+    (await worker?.getNotifications())?.forEach(left => left.close());
+  },
 };

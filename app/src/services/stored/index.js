@@ -1,5 +1,6 @@
 // Everything that the app keeps on the device is declared here, with a kind and a version.
 // A scope is `{server, userId, eventId?}`.
+import {forgetPictures} from '../../platform/offlineCopy';
 import {storage} from '../../platform/storage';
 import {writeCached, writeOverCache} from './cache';
 import {
@@ -111,16 +112,20 @@ export const wipeAccount = (account, {ownedToo}) =>
     for (const kind of ownedToo ? ['cached', 'owned', 'unsent'] : ['cached']) {
       await removeKeys(await keysOf(kind, account));
     }
+    await forgetPictures();
   });
 
 /** Removes the cache of each of an account's events for which `isLost(eventId)` holds. */
 export const wipeEvents = (account, isLost) =>
   inTurn(async () => {
     const keys = await keysOf('cached', account);
-    await removeKeys(
-      keys.filter(key => {
-        const [, , , eventId] = partsOf(key);
-        return eventId !== '' && isLost(eventId);
-      }),
-    );
+    const lost = keys.filter(key => {
+      const [, , , eventId] = partsOf(key);
+      return eventId !== '' && isLost(eventId);
+    });
+    await removeKeys(lost);
+    // A picture's address does not say whose event it is.
+    if (lost.length > 0) {
+      await forgetPictures();
+    }
   });

@@ -1,1 +1,0 @@
-exports.offline = {name: 'offline'};
