@@ -33,6 +33,13 @@ body {
   box-shadow: none !important;
 }
 
+/* A hint that is too long for its field ends in an ellipsis. */
+::placeholder {
+  overflow: hidden;
+  white-space: nowrap;
+  text-overflow: ellipsis;
+}
+
 /* Safari on a phone zooms into any field with smaller text. */
 @media (pointer: coarse) {
   [data-framed] {

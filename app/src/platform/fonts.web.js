@@ -6,5 +6,6 @@ export const fontFor = (script, weight) => ({
   fontWeight: String(weight),
 });
 
-/** In rem, so that text follows the size that is set in the browser. */
-export const textLength = points => `${points / 16}rem`;
+/** In rem, so that text follows the size that is set in the browser, up to `mostScale` times. */
+export const textLength = (points, mostScale) =>
+  `min(${points / 16}rem, ${points * mostScale}px)`;

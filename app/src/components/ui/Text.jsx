@@ -17,6 +17,7 @@ export default function Text({
   centered,
   heading,
   userText,
+  maxFontSizeMultiplier = 2,
   style,
   children,
   ...props
@@ -25,12 +26,12 @@ export default function Text({
   const directed = textProps(userText ? undefined : direction);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...(heading && {role: 'heading', 'aria-level': Number(heading)})}
       {...directed}
       {...props}
       style={[
-        textStyle(wordsIn(children), variant, weight),
+        textStyle(wordsIn(children), variant, weight, maxFontSizeMultiplier),
         {color: colors[color]},
         centered ? styles.centered : styles.fromStart,
         directed.style,
@@ -42,6 +43,7 @@ export default function Text({
 }
 
 const styles = StyleSheet.create({
-  centered: {textAlign: 'center'},
-  fromStart: {textAlign: TEXT_START},
+  // Without a limit, a browser lets one long word push the text out of its parent.
+  centered: {maxWidth: '100%', textAlign: 'center'},
+  fromStart: {maxWidth: '100%', textAlign: TEXT_START},
 });

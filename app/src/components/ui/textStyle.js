@@ -10,14 +10,19 @@ const SCRIPTS = [
 ];
 
 /** The size and font for `text`. Its own script decides, since users write in any language. */
-export function textStyle(text, variant, weight = typeScale[variant].weight) {
+export function textStyle(
+  text,
+  variant,
+  weight = typeScale[variant].weight,
+  mostScale = 2,
+) {
   const {fontSize, lineHeight} = typeScale[variant];
   // The Latin font has Cyrillic and Greek too.
   const {script = 'latin', leading = 1} =
     SCRIPTS.find(({letters}) => letters.test(text)) ?? {};
   return {
     ...fontFor(script, weight),
-    fontSize: textLength(fontSize),
-    lineHeight: textLength(Math.round(lineHeight * leading)),
+    fontSize: textLength(fontSize, mostScale),
+    lineHeight: textLength(Math.round(lineHeight * leading), mostScale),
   };
 }

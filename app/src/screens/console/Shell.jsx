@@ -35,6 +35,7 @@ export default function Shell({state, children}) {
             onPress={hasMenu ? closeMenu : () => setMenuRoute(route.key)}
           />
           <Text
+            userText
             variant="rowTitle"
             color="onPrimary"
             numberOfLines={1}

@@ -1,8 +1,11 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import Button from '../../../components/ui/Button';
 import Text from '../../../components/ui/Text';
 import PersonRow from '../parts/PersonRow';
 import useSwapWith from '../swap/useSwapWith';
+
+// Below this width the button would leave a name no room.
+const BESIDE_FROM = 375;
 
 export default function ListedPerson({person, reason}) {
   const {userId, name, exhibitorId} = person;
@@ -11,17 +14,22 @@ export default function ListedPerson({person, reason}) {
     name,
     isStaff: Boolean(exhibitorId),
   });
+  const {width, fontScale} = useWindowDimensions();
+  const isBeside = width / fontScale >= BESIDE_FROM;
   const button = (
     <Button
       compact
       variant="tonal"
       aria-label={`${label}: ${name}`}
-      style={styles.button}
+      style={isBeside && styles.button}
       {...{label, disabled, onPress}}
     />
   );
   return (
-    <PersonRow card={person} end={button}>
+    <PersonRow
+      card={person}
+      end={isBeside && button}
+      footer={!isBeside && button}>
       {Boolean(reason) && (
         <Text variant="caption" weight={600} color="info">
           {reason}

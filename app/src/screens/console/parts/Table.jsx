@@ -98,7 +98,13 @@ const styles = StyleSheet.create({
   cell: {alignItems: 'flex-start', gap: 2},
   value: {maxWidth: '100%'},
   stack: {padding: space.lg, gap: space.sm},
-  pair: {flexDirection: 'row', alignItems: 'center', gap: space.md},
-  name: {width: 84},
-  rest: {flex: 1},
+  // A value moves below a label that leaves it too little room.
+  pair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  name: {minWidth: 92},
+  rest: {flexGrow: 1, flexBasis: 140},
 });

@@ -1,0 +1,4 @@
+export default () => [
+  {screen: 'Inbox', as: 'staff'},
+  {screen: 'NoticeSettings'},
+];
