@@ -105,6 +105,14 @@ export function createRecords(services, timelines) {
     changed,
     tellViewersHere,
 
+    /** As `changed`, and the schedule of a seminar that has ended gains or loses its recording. */
+    async recordingChanged({eventId, id}) {
+      changed({eventId, id});
+      if ((await services.seminars.find(eventId, id))?.state === 'ended') {
+        services.seminars.changed({eventId, id});
+      }
+    },
+
     /** Makes the stream's row if need be, and holds it until `trx` ends. */
     lock: (trx, seminar) => upsert(trx, seminar, {eventId: seminar.eventId}),
 

@@ -100,7 +100,7 @@ export function streamRoutes(services) {
       async request => {
         const seminar = await hosted(request);
         await records.set(seminar, {withdrawn: Number(request.body.withdrawn)});
-        records.changed(seminar);
+        await records.recordingChanged(seminar);
         return records.status(seminar);
       },
     ),

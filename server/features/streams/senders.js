@@ -1,19 +1,16 @@
 // Those who are sending to this node: hosts, their encoders and interpreters.
 import {randomUUID} from 'node:crypto';
-import {unpackFrames} from '@exhibition/rules/streamFrames';
 import {SECOND} from '@exhibition/rules/time';
+import {createBooths} from './booths.js';
 import {createLeases} from './leases.js';
-import {audioFormat} from './packaging/formats.js';
 import {createPackagingThread} from './packagingThread.js';
 import {problemOf, streamProblem} from './problems.js';
 
 const LONGEST_SILENCE = 10 * SECOND;
 
-export const boothRoom = seminarId => `booth:${seminarId}`;
-
 /** `admitEncoder(seminarId, key)` gives the id of a new sender. `onCrash` hears of a dead thread. */
 export function createSenders(services, parts, {admitEncoder, onCrash}) {
-  const {bus, clock, jobs, log, realtime} = services;
+  const {clock, jobs, log} = services;
   const {timelines, records, store} = parts;
   const leases = createLeases(services);
   const senders = new Map();
@@ -29,7 +26,7 @@ export function createSenders(services, parts, {admitEncoder, onCrash}) {
     {
       admit: admitEncoder,
       segment: addSegment,
-      floor: relayFloor,
+      floor: (id, ...sound) => booths.relayFloor(senders.get(id), ...sound),
       ended: end,
       failed: (id, problem, error) => end(id, causeOf(error, problem)),
     },
@@ -39,6 +36,14 @@ export function createSenders(services, parts, {admitEncoder, onCrash}) {
       senders.forEach(({id}) => end(id, 'failed'));
     },
   );
+
+  const booths = createBooths(services, (seminarId, ...voice) => {
+    for (const {id, seminar, track, ending} of senders.values()) {
+      if (seminar.id === seminarId && track === 'main' && !ending) {
+        thread.call('voice', id, ...voice).catch(causeOf);
+      }
+    }
+  });
 
   async function addSegment(id, row) {
     const {seminar} = senders.get(id);
@@ -52,49 +57,6 @@ export function createSenders(services, parts, {admitEncoder, onCrash}) {
     }
   }
 
-  function relayFloor(id, {sampleRate, numberOfChannels, description}, frames) {
-    const seminar = senders.get(id)?.seminar;
-    if (seminar?.interpreters.length > 0) {
-      realtime.to([boothRoom(seminar.id)]).emit('stream:floor', {
-        seminarId: seminar.id,
-        format: {sampleRate, numberOfChannels, description: [...description]},
-        frames,
-      });
-    }
-  }
-
-  // The interpreter and the speaker may be connected to different nodes.
-  function passOnVoice(sender, bytes) {
-    const frames = unpackFrames(bytes);
-    if (!frames) {
-      throw streamProblem('broken');
-    }
-    const config = frames.find(frame => frame.kind === 'config');
-    sender.format = config ? audioFormat(config) : sender.format;
-    if (sender.format) {
-      bus.publish('streams:voice', {
-        seminarId: sender.seminar.id,
-        language: sender.track,
-        description: [...sender.format.description],
-        frames: frames
-          .filter(frame => frame !== config)
-          .map(({data}) => Buffer.from(data).toString('base64')),
-      });
-    }
-  }
-
-  bus.subscribe('streams:voice', ({seminarId, language, ...voice}) => {
-    for (const {id, seminar, track, ending} of senders.values()) {
-      if (seminar.id === seminarId && track === 'main' && !ending) {
-        const format = {description: Uint8Array.from(voice.description)};
-        const frames = voice.frames.map(text =>
-          Uint8Array.from(Buffer.from(text, 'base64')),
-        );
-        thread.call('voice', id, language, format, frames).catch(causeOf);
-      }
-    }
-  });
-
   async function finish({id, seminar, track, source, onEnd}, problem) {
     onEnd?.(problem, id);
     if (track === 'main') {
@@ -106,7 +68,7 @@ export function createSenders(services, parts, {admitEncoder, onCrash}) {
     if (source === 'rtmp' && problem) {
       await noteProblem(seminar, problem);
     }
-    records.changed(seminar);
+    await records.recordingChanged(seminar);
   }
 
   /** Stores what has come and frees the track. `problem` is for the sender to hear. */
@@ -208,7 +170,7 @@ export function createSenders(services, parts, {admitEncoder, onCrash}) {
       try {
         await (sender.track === 'main'
           ? thread.call('push', id, bytes)
-          : passOnVoice(sender, bytes));
+          : booths.relayVoice(sender, bytes));
       } catch (error) {
         const problem = causeOf(error);
         await end(id, problem);

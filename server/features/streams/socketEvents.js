@@ -4,7 +4,7 @@ import {id, shape} from '@exhibition/rules/schema';
 import {interpretedBy} from '@exhibition/rules/seminars';
 import {publishInput} from '@exhibition/rules/streams';
 import {socketEvent} from '../../core/realtime.js';
-import {boothRoom} from './senders.js';
+import {boothRoom} from './booths.js';
 
 const sender = {senderId: id().required()};
 const ofSeminar = shape({seminarId: id().required()});

@@ -1,1 +1,3 @@
-export default {};
+import hostScreens from './hostScreens';
+
+export default {screens: hostScreens};

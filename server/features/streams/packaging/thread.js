@@ -58,7 +58,10 @@ const api = createLink(parentPort, {
 
   push: (id, bytes) => push(id, unpackFrames(bytes)),
 
-  voice: (id, ...voice) => streams.get(id)?.packager.addVoice(...voice),
+  voice(id, language, format, bytes) {
+    const frames = unpackFrames(bytes).map(frame => frame.data);
+    streams.get(id)?.packager.addVoice(language, format, frames);
+  },
 
   async close(id, problem) {
     const stream = streams.get(id);

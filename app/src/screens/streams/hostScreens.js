@@ -1,0 +1,2 @@
+// The studio and the booth need a browser's encoders, so no phone bundle holds them.
+export default [];
