@@ -105,8 +105,15 @@ const inRoom = fields =>
   });
 
 // A browser's offer for one track is under 10,000 characters.
-const offer = () =>
-  checked(rawText(30_000), 'invalid', sdp => sdp.match(/^m=/gm)?.length === 1);
+const offer = direction =>
+  checked(
+    rawText(30_000),
+    'invalid',
+    sdp =>
+      sdp.match(/^m=/gm)?.length === 1 &&
+      /^m=(audio|video) /m.test(sdp) &&
+      sdp.includes(`\na=${direction}`),
+  );
 
 const {breakoutSize} = ROOM_LIMITS;
 
@@ -119,9 +126,9 @@ export const roomInputs = {
   mute: inRoom({muted: flag().required()}),
   publish: inRoom({
     source: choice(Object.keys(KIND_OF_SOURCE)).required(),
-    offer: offer(),
+    offer: offer('sendonly'),
   }),
-  watch: inRoom({streamId: id().required(), offer: offer()}),
+  watch: inRoom({streamId: id().required(), offer: offer('recvonly')}),
   release: inRoom({linkId: id().required()}),
   split: inRoom({size: between(breakoutSize.min, breakoutSize.max).required()}),
   move: inRoom({

@@ -16,9 +16,8 @@ export default function DeviceProblem({problem, onDismiss}) {
     <Banner
       tone="warning"
       message={t(`rooms.devices.${problem}`)}
-      action={
-        onDismiss ? {label: t('common.close'), onPress: onDismiss} : settings
-      }
+      action={settings}
+      onClose={onDismiss}
     />
   );
 }

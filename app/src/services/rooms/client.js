@@ -2,6 +2,7 @@
 import {voicesOf} from '@exhibition/rules/rooms';
 import {holdAudio} from '../../platform/webrtc';
 import {createEmitter} from '../emitter';
+import {createQueue} from '../queue';
 import {createDevices} from './devices';
 import {createLinks} from './links';
 import {createSpeakers, listenTo} from './speaking';
@@ -16,6 +17,7 @@ export function createClient({eventId, userId}, takeSeat) {
   const events = createEmitter();
   const devices = createDevices(refresh);
   const speakers = createSpeakers(refresh);
+  const inTurn = createQueue();
   let status = 'outside';
   let failure;
   let roster = NOBODY;
@@ -62,7 +64,10 @@ export function createClient({eventId, userId}, takeSeat) {
     }
     if (links && toldMuted !== muted) {
       toldMuted = muted;
-      seat.request('mute', {muted}).catch(() => (toldMuted = undefined));
+      const {request} = seat;
+      inTurn(() => request('mute', {muted})).catch(
+        () => (toldMuted = undefined),
+      );
     }
   }
 
@@ -117,9 +122,9 @@ export function createClient({eventId, userId}, takeSeat) {
     const left = seat?.leave();
     releaseAudio?.();
     [seat, releaseAudio] = [undefined, undefined];
-    [status, failure, roster] = ['outside', cause, NOBODY];
+    [status, failure] = ['outside', cause];
+    setRoster(NOBODY);
     devices.setScreen(false);
-    refresh();
     return left;
   }
 

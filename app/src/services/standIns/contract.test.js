@@ -1,12 +1,16 @@
 // The same expectations, of the real server and of the stand-ins.
+import {roomNameOf} from '@exhibition/rules/rooms';
 import {DAY, toIso} from '@exhibition/rules/time';
+import {enterRoom} from '../../../../server/testing/rooms';
 import {withServer} from '../../../testing/server';
 import {openEvent, signInAs, startServices} from '../../../testing/services';
 import {http} from '../http';
+import {createRoomClient} from '../rooms';
 import {session} from '../session';
 import {socket} from '../socket';
 import {CANNED_PASSWORD} from './accounts';
 import {installStandIns} from './index';
+import {FAKE_NAMES} from './rooms';
 import {emitFromServer} from './socket';
 
 const world = withServer();
@@ -22,8 +26,16 @@ async function realServer() {
     'DELETE',
     `${show.path}/invitations/${revoked.invitationId}`,
   );
+  const staff = await show.openStand('Lumen');
+  const stand = {exhibitorId: staff.exhibitorId};
+  for (const name of FAKE_NAMES) {
+    const guest = await show.join('visitor', {name});
+    await enterRoom(show, guest, stand, await show.socket(guest));
+  }
   return {
     eventId: show.id,
+    exhibitor: staff,
+    roomName: roomNameOf(stand),
     visitor: await show.join('visitor'),
     newcomer: await show.invite('visitor'),
     early: await later.invite('visitor'),
@@ -34,12 +46,12 @@ async function realServer() {
 
 function standIns() {
   installStandIns();
-  const people = ['visitor', 'newcomer', 'early', 'revoked'].map(name => [
-    name,
-    {email: `${name}@example.com`, password: CANNED_PASSWORD},
-  ]);
+  const people = ['visitor', 'exhibitor', 'newcomer', 'early', 'revoked'].map(
+    name => [name, {email: `${name}@example.com`, password: CANNED_PASSWORD}],
+  );
   return {
     eventId: 'spring-fair',
+    roomName: 'stand-first-stand',
     ...Object.fromEntries(people),
     changeEvent: () => emitFromServer('event:update'),
   };
@@ -109,5 +121,46 @@ describe.each([
       eventId: 'another-event',
       refusal: {error: 'not_found'},
     });
+  });
+
+  test('a RoomClient joins, switches its devices, meets a full breakout and leaves', async () => {
+    await signInAs(cast.exhibitor);
+    await openEvent(cast.eventId);
+    const client = createRoomClient(cast.eventId);
+    const heard = {participantJoined: [], participantLeft: []};
+    for (const [event, names] of Object.entries(heard)) {
+      client.on(event, ({name}) => names.push(name));
+    }
+    const once = (event, holds) =>
+      new Promise(resolve =>
+        client.on(event, news => holds(news) && resolve()),
+      );
+
+    await client.join(cast.roomName);
+    expect(heard.participantJoined.sort()).toEqual(FAKE_NAMES);
+    const [first, second, , self] = client.participants();
+    expect(self).toMatchObject({isHost: true, muted: true, breakout: 0});
+
+    await Promise.all([
+      once('change', () => client.participants()[3].muted === false),
+      client.setMic(true),
+      client.setCamera(true),
+    ]);
+    expect(Object.keys(client.state().devices.tracks)).toEqual([
+      'mic',
+      'camera',
+    ]);
+
+    await client.split(2);
+    await client.move(first.userId, 1);
+    await client.move(second.userId, 1);
+    await Promise.all([
+      once('roomFull', ({breakout}) => breakout === 1),
+      expect(client.move(self.userId, 1)).rejects.toEqual({error: 'room_full'}),
+    ]);
+
+    await client.close();
+    expect(client.participants()).toEqual([]);
+    expect(heard.participantLeft.sort()).toEqual(FAKE_NAMES);
   });
 });

@@ -30,6 +30,9 @@ const announcing = (sdp, addresses) =>
         .join(''),
   );
 
+// werift would agree to this feedback without the header extension that it reports on.
+const plain = offer => offer.replace(/^a=rtcp-fb:\S+ transport-cc\r?\n/gm, '');
+
 export function createAnswerer({mediaHost, mediaPublicIp, mediaPorts}) {
   const [firstPort, lastPort] = mediaPorts;
   let nextPort = firstPort;
@@ -54,7 +57,7 @@ export function createAnswerer({mediaHost, mediaPublicIp, mediaPorts}) {
         check.getAttributeValue('USERNAME').endsWith(`:${theirName}`),
     });
     try {
-      await connection.setRemoteDescription({type: 'offer', sdp: offer});
+      await connection.setRemoteDescription({type: 'offer', sdp: plain(offer)});
       const [transceiver] = connection.getTransceivers();
       if (direction === 'recvonly' && !transceiver.receiver.track) {
         throw new Error('nothing is offered');

@@ -58,6 +58,7 @@ export default function ThreadHeader({thread, peer, onBack}) {
         </Text>
         {Boolean(status) && (
           <Text
+            userText
             variant="caption"
             color="onPrimaryMuted"
             numberOfLines={1}
@@ -66,24 +67,26 @@ export default function ThreadHeader({thread, peer, onBack}) {
           </Text>
         )}
       </View>
-      {thread.to &&
-        actions.map((Action, index) => (
-          <Action
-            key={index}
-            conversation={conversation}
-            exhibitorId={exhibitorId}
+      <View style={styles.actions}>
+        {thread.to &&
+          actions.map((Action, index) => (
+            <Action
+              key={index}
+              conversation={conversation}
+              exhibitorId={exhibitorId}
+            />
+          ))}
+        {conversation && (
+          <IconButton
+            variant="onNavy"
+            icon={EllipsisVerticalIcon}
+            label={t('chat.details.title')}
+            onPress={() =>
+              navigation.navigate('ChatDetails', {conversationId: id})
+            }
           />
-        ))}
-      {conversation && (
-        <IconButton
-          variant="onNavy"
-          icon={EllipsisVerticalIcon}
-          label={t('chat.details.title')}
-          onPress={() =>
-            navigation.navigate('ChatDetails', {conversationId: id})
-          }
-        />
-      )}
+        )}
+      </View>
     </View>
   );
   return onBack ? (
@@ -94,8 +97,14 @@ export default function ThreadHeader({thread, peer, onBack}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  titles: {flex: 1, marginStart: 2},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  titles: {flexGrow: 1, flexShrink: 1, flexBasis: 96, marginStart: 2},
+  actions: {flexDirection: 'row', gap: space.xs, marginStart: 'auto'},
   bar: {
     paddingVertical: 10,
     paddingHorizontal: space.lg,

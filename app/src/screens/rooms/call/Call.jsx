@@ -92,5 +92,5 @@ export default function Call({client, state, room}) {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: space.sm, paddingHorizontal: space.md},
+  content: {gap: space.sm, paddingTop: space.md, paddingHorizontal: space.md},
 });

@@ -30,7 +30,7 @@ function RefusedMove({client}) {
     <Banner
       tone="danger"
       message={t('rooms.breakout.full')}
-      action={{label: t('common.close'), onPress: () => setShown(false)}}
+      onClose={() => setShown(false)}
     />
   ) : null;
 }

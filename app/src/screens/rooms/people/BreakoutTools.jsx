@@ -7,6 +7,7 @@ import Button from '../../../components/ui/Button';
 import Select from '../../../components/ui/Select';
 import Text from '../../../components/ui/Text';
 import useAttempt from '../../../hooks/useAttempt';
+import useFormats from '../../../hooks/useFormats';
 import useTime from '../../../hooks/useTime';
 import {colors, space} from '../../../theme';
 
@@ -15,7 +16,8 @@ const SIZES = Array.from({length: max - min + 1}, (_, n) => min + n);
 const TIMERS = [1, 2, 5, 10, 15, 20, 30, 45, 60];
 
 export default function BreakoutTools({client, state}) {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
+  const {number} = useFormats();
   const {attempt} = useAttempt();
   const {format} = useTime();
   const [size, setSize] = useState(max);
@@ -37,7 +39,7 @@ export default function BreakoutTools({client, state}) {
         value={size}
         options={SIZES.map(value => ({
           value,
-          label: value.toLocaleString(i18n.language),
+          label: number(value),
         }))}
         onChange={setSize}
       />
