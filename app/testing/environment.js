@@ -9,6 +9,8 @@ module.exports = class extends ReactNativeEnvironment {
     this.global.serverTesting = {
       ...(await import('../../server/testing/server.js')),
       ...(await import('../../server/testing/show.js')),
+      ...(await import('../../server/testing/seminars.js')),
+      ...(await import('../../server/testing/streams.js')),
     };
     // NetInfo and RTK Query keep timers that only the end of the app would stop.
     this.global.setTimeout = (...args) => {

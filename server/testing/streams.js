@@ -1,10 +1,14 @@
 // Sends the sample talk as a studio would, and reads a stream back as a player would.
 import {packFrames} from '@exhibition/rules/streamFrames';
-import {sampleFrames} from '../features/streams/sample/recording.js';
 
-export const TALK_SECONDS = 30;
+const TALK_SECONDS = 30;
 
-const talk = await sampleFrames();
+let reading;
+
+const readTalk = () =>
+  (reading ??= import('../features/streams/sample/recording.js').then(sample =>
+    sample.sampleFrames(),
+  ));
 
 // A browser sends two qualities. One picture serves as both.
 const inBothQualities = frames =>
@@ -12,10 +16,12 @@ const inBothQualities = frames =>
     frame.track === 'high' ? [frame, {...frame, track: 'low'}] : frame,
   );
 
-export const talkConfigs = inBothQualities(talk.configs);
+export const talkConfigs = async () =>
+  inBothQualities((await readTalk()).configs);
 
 /** The talk's frames from `from` up to `to` seconds. It repeats, with a keyframe every 2 s. */
-export function talkFrames(from, to) {
+export async function talkFrames(from, to) {
+  const talk = await readTalk();
   const frames = [];
   const firstLap = Math.floor(from / TALK_SECONDS) * TALK_SECONDS;
   for (let lap = firstLap; lap < to; lap += TALK_SECONDS) {
@@ -37,7 +43,8 @@ export async function startSending(socket, seminar, language) {
   }
   const send = frames =>
     socket.request('stream:frames', {senderId, frames: packFrames(frames)});
-  await send(talkConfigs.filter(({track}) => !language || track === 'audio'));
+  const configs = await talkConfigs();
+  await send(configs.filter(({track}) => !language || track === 'audio'));
   let sent = 0;
 
   return {
@@ -49,7 +56,7 @@ export async function startSending(socket, seminar, language) {
       for (const end = sent + seconds; sent < end;) {
         const from = sent;
         sent = Math.min(from + 10, end);
-        answer = await send(talkFrames(from, sent));
+        answer = await send(await talkFrames(from, sent));
       }
       return answer;
     },

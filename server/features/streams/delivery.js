@@ -79,7 +79,8 @@ export function createDelivery({timelines, records, captions, store}) {
       return as(segmentList(seminar, timeline, track, {edition, isComplete}));
     }
     // The node that served the playlist may have heard of the segment before this one.
-    const isAhead = Number(number) === timeline.segments.length;
+    const isAhead =
+      current === 'live' && Number(number) === timeline.segments.length;
     const {segments} = isAhead ? await timelines.latest(seminar.id) : timeline;
     const segment = found(segments[number]);
     found((kind === 'captions') === (extension === 'vtt'));

@@ -38,6 +38,19 @@ export function createRecords(services, timelines) {
     };
   });
 
+  /** By event, for its schedule: the seminars that have segments and are not withdrawn. */
+  const offered = caches.create('streams.offered', async eventId => {
+    const rows = await db
+      .selectFrom('seminars')
+      .innerJoin('streamSegments', 'streamSegments.seminarId', 'seminars.id')
+      .leftJoin('streams', 'streams.seminarId', 'seminars.id')
+      .select(['seminars.id', 'withdrawn'])
+      .where('seminars.eventId', '=', eventId)
+      .where('number', '=', 0)
+      .execute();
+    return new Set(rows.filter(row => !row.withdrawn).map(row => row.id));
+  });
+
   const upsert = (into, {id, eventId}, values, changes = values) =>
     into
       .insertInto('streams')
@@ -95,11 +108,13 @@ export function createRecords(services, timelines) {
   /** Call after committing a change. Every node and every viewer hears of it. */
   function changed({eventId, id}) {
     cache.invalidate([id]);
+    offered.invalidate([eventId]);
     bus.publish('streams:changed', {eventId, id});
   }
 
   return {
     get: cache.get,
+    isOffered: async ({eventId, id}) => (await offered.get(eventId)).has(id),
     editionOf,
     status,
     changed,

@@ -84,7 +84,7 @@ async function publish({url, key}) {
 async function sendTalk(details, seconds, tracks = ['high', 'audio']) {
   const encoder = await publish(details);
   await encoder.hears('Publish.Start');
-  const frames = [...talkConfigs, ...talkFrames(0, seconds)];
+  const frames = [...(await talkConfigs()), ...(await talkFrames(0, seconds))];
   encoder.socket.write(
     Buffer.concat(
       frames.filter(({track}) => tracks.includes(track)).map(asTag),
@@ -191,7 +191,7 @@ test('garbage on the port harms no stream', async () => {
     await stranger.closed;
   }
 
-  const frames = talkFrames(0, 3).filter(({track}) => track !== 'low');
+  const frames = (await talkFrames(0, 3)).filter(({track}) => track !== 'low');
   encoder.socket.write(Buffer.concat(frames.map(asTag)));
   await until(() => isOnAir(seminar));
   encoder.socket.destroy();

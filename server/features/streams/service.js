@@ -76,8 +76,7 @@ export function createStreams(services) {
     async recordingUrls(seminars) {
       const urls = new Map();
       for (const seminar of seminars.filter(({state}) => state === 'ended')) {
-        const {hasSegments, withdrawn} = await records.get(seminar.id);
-        if (hasSegments && !withdrawn) {
+        if (await records.isOffered(seminar)) {
           urls.set(seminar.id, editionUrl(seminar, 'recording'));
         }
       }

@@ -12,7 +12,6 @@ import {
   filesIn,
   playerFor,
   startSending,
-  talkConfigs,
   talkFrames,
 } from '../../testing/streams.js';
 import {until} from '../../testing/until.js';
@@ -90,7 +89,7 @@ test('the recording holds every frame that was sent', async t => {
   await host.talk(9);
   const recording = await end(seminar);
 
-  const sent = talkFrames(0, 9).filter(({track}) => track === 'high');
+  const sent = (await talkFrames(0, 9)).filter(({track}) => track === 'high');
   const stored = await packetsIn(recording, 'high');
   assert.deepEqual(
     stored.map(packet => Buffer.from(packet.data)),
@@ -171,7 +170,7 @@ test('bad frames name their cause, and what was recorded is kept', async t => {
     data: Buffer.from([1, 110, 0, 31]),
   };
   assert.equal(await refusalOf([tenBit]), 'codec');
-  const deltas = talkFrames(0, 25).filter(({kind}) => kind === 'delta');
+  const deltas = (await talkFrames(0, 25)).filter(({kind}) => kind === 'delta');
   assert.equal(await refusalOf(deltas), 'keyframes');
   assert.equal(Math.round(total(durationsIn(await live.text('high.m3u8')))), 5);
 });
@@ -337,7 +336,6 @@ test('a withdrawn recording cannot be read until it is offered again', async t =
 
 test('deleting a seminar deletes its files', async t => {
   const {seminar, host} = await onAir(t);
-  await host.send(talkConfigs);
   await host.talk(3);
   await end(seminar);
   const folder = `${server.services.config.dataDir}/streams/${show.id}`;

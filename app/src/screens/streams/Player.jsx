@@ -17,8 +17,9 @@ const PLAY_OUT = 5 * SECOND;
 function usePlayOut(seminar, stream) {
   const [last, setLast] = useState();
   const hasEnded = seminar.state === 'ended' || stream?.edition === 'recording';
-  if (!hasEnded && stream?.onAir && last !== stream) {
-    setLast(stream);
+  const onAir = stream?.onAir ? stream : undefined;
+  if (!hasEnded && last !== onAir) {
+    setLast(onAir);
   }
   useEffect(() => {
     if (hasEnded) {

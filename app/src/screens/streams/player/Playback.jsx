@@ -7,12 +7,24 @@ import {playbackChoice, playlistUrl} from '@exhibition/rules/streams';
 import {SECOND} from '@exhibition/rules/time';
 import Icon from '../../../components/ui/Icon';
 import useFileSource from '../../../hooks/useFileSource';
+import useOnline from '../../../hooks/useOnline';
 import StreamVideo from '../../../platform/StreamVideo';
 import {colors, space} from '../../../theme';
 import Frame from '../Frame';
 import Choices from './Choices';
 
 const RETRY_AFTER = 2 * SECOND;
+// About what a player has in hand. A host who only changes camera is back before it runs out.
+const UNNOTICED = 3 * SECOND;
+
+function useLasting(isSo) {
+  const [hasLasted, setLasted] = useState(isSo);
+  useEffect(() => {
+    const timer = setTimeout(() => setLasted(isSo), isSo ? UNNOTICED : 0);
+    return () => clearTimeout(timer);
+  }, [isSo]);
+  return hasLasted;
+}
 
 /** Plays `stream`, and starts again by itself after a failure, from where a recording was. */
 export default function Playback({stream, chosen, onChoose, muted, onEnd}) {
@@ -24,7 +36,8 @@ export default function Playback({stream, chosen, onChoose, muted, onEnd}) {
   const choice = playbackChoice(stream, i18n.language, chosen);
   const source = useFileSource(playlistUrl(stream, choice));
   const isLive = stream.edition === 'live';
-  const isInterrupted = isLive && !stream.onAir;
+  const isOnline = useOnline();
+  const isInterrupted = useLasting(isLive && !(stream.onAir && isOnline));
   // A screen that another covers stays mounted, and must not go on talking.
   const isShown = useIsFocused() && source;
 
@@ -52,7 +65,7 @@ export default function Playback({stream, chosen, onChoose, muted, onEnd}) {
   const notice = (isInterrupted || isRecovering) && {
     busy: true,
     title: t('streams.player.reconnecting'),
-    hint: isInterrupted && t('streams.player.interrupted'),
+    hint: isLive && !stream.onAir && t('streams.player.interrupted'),
   };
 
   return (
