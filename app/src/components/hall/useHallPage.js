@@ -1,7 +1,14 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useRef, useState, useSyncExternalStore} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FROM_PAGE, decode, encode} from '@exhibition/hall/protocol.js';
+import {MINUTE} from '@exhibition/rules/time';
 import useReducedMotion from '../../hooks/useReducedMotion';
 import {isInForeground, onForegroundChange} from '../../platform/foreground';
 import {pictureForPage} from '../../services/hallPictures';
@@ -27,6 +34,13 @@ export default function useHallPage({label, texts, on}) {
   }
   const onGone = () =>
     isInFront ? on.unavailable() : setState({isDropped: true});
+
+  // A page whose script was lost on the way says nothing at all.
+  const giveUp = useEffectEvent(onGone);
+  useEffect(() => {
+    const timer = !send && setTimeout(() => giveUp(), MINUTE);
+    return () => clearTimeout(timer);
+  }, [send, isDropped]);
 
   const post = (type, fields) => frame.current?.post(encode(type, fields));
   const listeners = {

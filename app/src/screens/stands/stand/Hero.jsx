@@ -91,5 +91,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     ...shadows.raised,
   },
-  sign: {justifyContent: 'center', minHeight: 120, paddingBottom: space.lg},
+  sign: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minHeight: 120,
+    paddingBottom: space.lg,
+  },
 });
