@@ -1,19 +1,40 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {setImmediate as nextTurn} from 'node:timers/promises';
-import {Kysely, Migrator, PostgresAdapter, PostgresDialect, sql} from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  Migrator,
+  PostgresAdapter,
+  PostgresDialect,
+  sql,
+} from 'kysely';
 import pg from 'pg';
 import {sqliteDialect} from './sqlite.js';
+
+// A machine that loses power closes no connection, and PostgreSQL would keep its row locks
+// for two hours. With these it lets go after about twenty seconds.
+const PROBE_THIS_NODE = CompiledQuery.raw(`
+  set tcp_keepalives_idle = 10; set tcp_keepalives_interval = 3;
+  set tcp_keepalives_count = 3; set tcp_user_timeout = 20000`);
 
 function postgresDialect(connectionString, log) {
   // Counts and sums arrive as bigint, which pg would hand over as text.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({connectionString, types});
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   pool.on('error', err => log.warn({err}, 'idle database connection lost'));
   // A lost connection fails its running query; unheard, it would also end the process.
   pool.on('connect', client => client.on('error', () => {}));
-  return new PostgresDialect({pool});
+  return new PostgresDialect({
+    pool,
+    onCreateConnection: connection => connection.executeQuery(PROBE_THIS_NODE),
+  });
 }
 
 export const openDatabase = ({databaseUrl, dataDir}, log, writeGate) =>
