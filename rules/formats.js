@@ -69,7 +69,7 @@ const collator = perReader(
 export const alphabetically = reader => collator(reader).compare;
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-const LEFT_TO_RIGHT = /[a-z+\u00c0-\u058f\u0900-\u1fff\u3040-\ud7af]/i;
+const LEFT_TO_RIGHT = /[a-z+\u00c0-\u058f\u0904-\u1fff\u3040-\ud7af]/i;
 
 /**
  * A value as it goes into a sentence. A number is written the reader's way. Text that runs against

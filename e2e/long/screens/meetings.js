@@ -18,6 +18,13 @@ export default async function meetings({server, show, visitor, staff}) {
   return [
     {screen: 'Meetings'},
     {screen: 'Meetings', as: 'staff'},
+    {
+      screen: 'Meetings',
+      as: 'staff',
+      state: 'team',
+      open: (page, t) =>
+        page.getByRole('radio', {name: t('meetings.team.title')}).click(),
+    },
     {screen: 'Meeting', params: {meetingId: booked.id}},
     {screen: 'Meeting', params, as: 'staff'},
     {screen: 'MeetingRequest', params: {standId: exhibitorId}},

@@ -1,4 +1,5 @@
 import {uploadSample} from '../../../server/testing/uploads.js';
+import {opening} from '../sweep/opening.js';
 
 export default async function stands({show, visitor, staff, organiser}) {
   const {exhibitorId, stand} = staff;
@@ -25,6 +26,7 @@ export default async function stands({show, visitor, staff, organiser}) {
   await visitor.must('PUT', `${show.path}/saved/products/${product.id}`);
   return [
     {screen: 'Hall'},
+    {screen: 'Hall', as: 'staff', state: 'menu', open: opening('events.menu')},
     {screen: 'Stand', params: {exhibitorId}},
     {screen: 'Stand', params: {exhibitorId}, as: 'staff'},
     {screen: 'Product', params: {exhibitorId, productId: product.id}},

@@ -102,5 +102,8 @@ export function textFaults({ownTexts, wholeWords}) {
       check(walker.currentNode);
     }
   }
+  if (document.documentElement.scrollWidth > window.innerWidth) {
+    report('overflowing', 'the page');
+  }
   return [...faults];
 }

@@ -1,6 +1,7 @@
 // Opens screens as the people of a world, in one language.
 import assert from 'node:assert/strict';
 import i18next from 'i18next';
+import {interpolated} from '@exhibition/rules/formats';
 import {readJson} from '../../../scripts/lib/files.js';
 import {PASSWORD} from '../../../server/testing/show.js';
 import {DECLARED, addressOf} from './declared.js';
@@ -16,13 +17,16 @@ export function textsOf(language) {
       new URL(`../../../locales/${language}/${name}.json`, import.meta.url),
     );
   const texts = {app: read('app'), console: read('console')};
-  const i18n = i18next.createInstance();
+  const i18n = i18next.createInstance().use({
+    type: 'formatter',
+    format: value => interpolated(value, {language}),
+  });
   i18n.init({
     lng: language,
     resources: {[language]: texts},
     defaultNS: 'app',
     initAsync: false,
-    interpolation: {escapeValue: false},
+    interpolation: {escapeValue: false, alwaysFormat: true},
   });
   return {t: i18n.t, ownTexts: leavesOf(texts)};
 }
@@ -78,6 +82,7 @@ function watchCalls(page, wording) {
 export function createVisitor({world, language, openPage}) {
   const {t} = textsOf(language);
   const tabs = new Map();
+  let last;
 
   async function tabOf(person) {
     if (!tabs.has(person)) {
@@ -106,8 +111,14 @@ export function createVisitor({world, language, openPage}) {
   return async function show(visit, viewport) {
     const {isConsole} = DECLARED.get(visit.screen);
     const {as = isConsole ? 'organiser' : 'visitor', open} = visit;
+    // A camera or a 3D hall would go on drawing behind the other screens.
+    if (await last?.page.locator('video, iframe').count()) {
+      await last.page.goto('about:blank');
+      last.running = false;
+    }
     const tab = await tabOf(world[as] ?? as);
     const {page, settle, forget} = tab;
+    last = tab;
     const address = addressOf(visit, world.show.id);
     await page.setViewportSize(viewport);
     // Loading takes most of the time, so a page that nothing was opened on is used again.

@@ -17,7 +17,8 @@ const texts = i18next.createInstance().use({
   type: 'formatter',
   format: (value, _format, language) => interpolated(value, {language}),
 });
-await texts.init({
+texts.init({
+  initAsync: false,
   resources: Object.fromEntries(
     LANGUAGES.map(language => [language, {mail: read(language, 'mail')}]),
   ),

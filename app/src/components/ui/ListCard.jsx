@@ -36,7 +36,7 @@ export default function ListCard({
               variant="subheading"
               weight={700}
               numberOfLines={2}
-              style={styles.grow}>
+              style={styles.title}>
               {title}
             </Text>
             {end}
@@ -108,7 +108,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   names: {flex: 1, gap: space.xs},
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  title: {flexGrow: 1, flexShrink: 1, flexBasis: 160, minWidth: 0},
   grow: {flex: 1},
   tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   card: {

@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
   wideStage: {flex: 1, gap: space.xxl, padding: space.xxxl},
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.md,
     minHeight: sizes.target,

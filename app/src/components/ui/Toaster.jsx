@@ -53,6 +53,8 @@ export default function Toaster() {
 
   return (
     <Toast
+      // Without it the library's own toast waits off screen, and takes the keyboard's focus.
+      type="notice"
       config={CONFIG}
       animationConfig={isStill ? AT_ONCE : SLIDE}
       topOffset={top + space.md}

@@ -12,7 +12,7 @@ export default function Wordmark({style}) {
       <Text
         variant="title"
         color="onPrimary"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={styles.name}>
         {t('common.ui.productName')}
       </Text>

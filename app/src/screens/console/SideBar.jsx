@@ -25,7 +25,11 @@ function Item({icon, label, isCurrent, ...props}) {
       style={[styles.item, isCurrent && styles.current]}
       {...props}>
       <Icon icon={icon} color={colors[color]} />
-      <Text color={color} weight={600} style={styles.label}>
+      <Text
+        color={color}
+        weight={600}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}>
         {label}
       </Text>
     </Tappable>
@@ -138,5 +142,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   current: {backgroundColor: colors.surface},
-  label: {flex: 1},
+  label: {flex: 1, minWidth: 0},
 });

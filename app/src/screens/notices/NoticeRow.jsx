@@ -16,7 +16,7 @@ export default function NoticeRow({icon, text, time, read, onPress}) {
       style={[styles.row, !read && styles.unread]}>
       <IconDisc icon={icon} tone={read ? 'neutral' : 'accent'} size={36} />
       <View style={styles.words}>
-        <Text numberOfLines={3} weight={read ? 400 : 600}>
+        <Text userText numberOfLines={3} weight={read ? 400 : 600}>
           {text}
         </Text>
         <Text variant="caption" color="muted">
