@@ -112,7 +112,7 @@ test('a new host is invited in their own language and zone, and the old one rele
   assert.equal((await nextInvitation(staff)).method, 'CANCEL');
   const {mail} = await nextInvitation(omar);
   assert.equal(mail.subject, 'Bestätigt: Termin mit Kenji, Aoba');
-  assert.match(mail.text, /19:00 \(Tokyo, UTC\+9\)/);
+  assert.match(mail.text, /19:00 \(Tokio, UTC\+9\)/);
   assert.deepEqual(
     entriesIn((await staff.call('GET', `${show.path}/agenda.ics`)).bytes),
     [],

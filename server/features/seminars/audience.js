@@ -1,6 +1,5 @@
 // Who has a seminar open. Each node counts its own sockets and tells the others.
-import {randomUUID} from 'node:crypto';
-import {crewOf} from '@exhibition/rules/seminars';
+import {interpretedBy, isHost} from '@exhibition/rules/seminars';
 import {SECOND} from '@exhibition/rules/time';
 import {emitInSlices, gathering, occupy, socketsIn} from '../../core/crowds.js';
 import {inBatches} from '../../core/database.js';
@@ -11,9 +10,12 @@ const BELIEVED_FOR = 3 * REPORT_EVERY;
 
 export const audienceRoom = seminarId => `seminar:${seminarId}`;
 
+const isViewer = (caller, seminar) =>
+  !isHost(caller, seminar) && !interpretedBy(seminar, caller.userId);
+
 export function createAudience(services, schedule) {
   const {db, clock, bus, jobs, realtime} = services;
-  const node = randomUUID();
+  const ownNode = services.cluster.nodeId;
   /** By seminar: `{eventId, told, byNode}`, where `told` is the count that sockets last got. */
   const counts = new Map();
 
@@ -24,8 +26,7 @@ export function createAudience(services, schedule) {
         .map(id => realtime.io.sockets.sockets.get(id).data.caller)
         .map(caller => [caller.userId, caller]),
     );
-    crewOf(seminar).forEach(userId => people.delete(userId));
-    return [...people.values()];
+    return [...people.values()].filter(caller => isViewer(caller, seminar));
   }
 
   function viewerCount({id}) {
@@ -51,11 +52,11 @@ export function createAudience(services, schedule) {
     }
   });
 
-  bus.subscribe('seminar:viewers', ({eventId, seminarId, from, count}) => {
+  bus.subscribe('seminar:viewers', ({eventId, seminarId, node, count}) => {
     const known = counts.get(seminarId) ?? {eventId, byNode: new Map()};
-    known.byNode.set(from, {count, at: clock.now()});
+    known.byNode.set(node, {count, at: clock.now()});
     counts.set(seminarId, known);
-    telling.add(seminarId, from);
+    telling.add(seminarId, node);
   });
 
   /** The seminar's id is the row's too, so that a person counts once however often they return. */
@@ -89,7 +90,12 @@ export function createAudience(services, schedule) {
     async (seminarId, [eventId]) => {
       const seminar = await schedule.find(eventId, seminarId);
       const count = seminar ? viewersHere(seminar).length : 0;
-      bus.publish('seminar:viewers', {eventId, seminarId, from: node, count});
+      bus.publish('seminar:viewers', {
+        eventId,
+        seminarId,
+        node: ownNode,
+        count,
+      });
     },
   );
 
@@ -129,10 +135,7 @@ export function createAudience(services, schedule) {
     watch(socket, seminar) {
       const {caller} = socket.data;
       moveTo(socket, seminar.id);
-      if (
-        seminar.state === 'live' &&
-        !crewOf(seminar).includes(caller.userId)
-      ) {
+      if (seminar.state === 'live' && isViewer(caller, seminar)) {
         attending.add(seminar.id, caller);
       }
       return {count: viewerCount(seminar)};

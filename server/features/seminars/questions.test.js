@@ -167,6 +167,7 @@ test('viewers count once each, those who waited attend too, and the crew does ne
   const counted = number =>
     studio.next('seminar:viewers', ({count}) => count === number);
 
+  await watch(t, organiser, seminar);
   await watch(t, ana, seminar);
   await watch(t, ana, seminar);
   await counted(1);

@@ -57,7 +57,7 @@ export default function About({seminar, onLeave}) {
       </View>
       <Facts seminar={seminar} />
       <Clashes entry={seminarEntry(seminar)} agenda={agenda} />
-      {Boolean(standId) && (
+      {Boolean(seminar.standName) && (
         <Button
           compact
           variant="tonal"

@@ -49,6 +49,7 @@ function Auditorium({seminar, navigation}) {
   return (
     <StackPage
       scroll={false}
+      width="full"
       title={title}
       subtitle={
         seminar.state === 'live'

@@ -115,6 +115,11 @@ export default function CrewFields({event, people = []}) {
 }
 
 const styles = StyleSheet.create({
-  interpreter: {flexDirection: 'row', alignItems: 'flex-end', gap: space.sm},
+  interpreter: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.sm,
+    marginVertical: space.xs,
+  },
   language: {flex: 1},
 });

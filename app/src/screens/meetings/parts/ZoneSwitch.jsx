@@ -45,6 +45,11 @@ export default function ZoneSwitch({at}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: space.xs + 2},
-  zone: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xs + 2,
+  },
+  zone: {flexGrow: 1},
 });

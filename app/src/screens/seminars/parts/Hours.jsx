@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {MINUTE, dayOf, toMillis} from '@exhibition/rules/time';
 import Text from '../../../components/ui/Text';
 import useCurrentEvent from '../../../hooks/useCurrentEvent';
 import useTime from '../../../hooks/useTime';
+import {space} from '../../../theme';
 import useMeetingTime from '../../meetings/parts/useMeetingTime';
 
 /** Start and end on the chosen clock, and the start on the other one where that differs. */
-export default function Hours({startsAt, endsAt}) {
+export default function Hours({startsAt, endsAt, badge, style}) {
   const {t} = useTranslation();
   const {event} = useCurrentEvent();
   const own = useTime();
@@ -24,10 +25,13 @@ export default function Hours({startsAt, endsAt}) {
   const minutes = (toMillis(endsAt) - toMillis(startsAt)) / MINUTE;
 
   return (
-    <View>
-      <Text variant="label" weight={700}>
-        {time.hoursText(startsAt, minutes)}
-      </Text>
+    <View style={style}>
+      <View style={styles.main}>
+        <Text variant="label" weight={700}>
+          {time.hoursText(startsAt, minutes)}
+        </Text>
+        {badge}
+      </View>
       {time.differsFrom(zone, startsAt) && (
         <Text variant="caption" color="muted">
           {t(`meetings.clock.${whose}`, {
@@ -39,3 +43,12 @@ export default function Hours({startsAt, endsAt}) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  main: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+});

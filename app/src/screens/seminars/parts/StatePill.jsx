@@ -3,13 +3,9 @@ import StatusPill from '../../../components/ui/StatusPill';
 
 const TONES = {scheduled: 'warning', live: 'success', ended: 'brand'};
 
-export default function StatePill({state, style}) {
+export default function StatePill({state}) {
   const {t} = useTranslation('app');
   return (
-    <StatusPill
-      tone={TONES[state]}
-      label={t(`seminars.state.${state}`)}
-      style={style}
-    />
+    <StatusPill tone={TONES[state]} label={t(`seminars.state.${state}`)} />
   );
 }

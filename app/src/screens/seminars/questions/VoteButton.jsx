@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import ChevronUpIcon from 'react-native-heroicons/mini/ChevronUpIcon';
 import Icon from '../../../components/ui/Icon';
 import Tappable from '../../../components/ui/Tappable';
@@ -16,7 +16,6 @@ export default function VoteButton({eventId, question, isOpen, onRefused}) {
   const counted = Boolean(question.voted);
   const voted = isLoading ? originalArgs.voted : counted;
   const upvotes = question.upvotes + Number(voted) - Number(counted);
-  const ink = voted ? 'onPrimary' : 'primary';
 
   function toggle() {
     if (!isLoading) {
@@ -24,32 +23,46 @@ export default function VoteButton({eventId, question, isOpen, onRefused}) {
     }
   }
 
+  const tally = color => (
+    <>
+      <Icon icon={ChevronUpIcon} color={colors[color]} />
+      <Text variant="pill" weight={700} color={color}>
+        {number(upvotes)}
+      </Text>
+    </>
+  );
+  const label = t('seminars.questions.vote', {number: upvotes, text});
+
+  // A disabled button would be too faint to read.
+  if (!isOpen) {
+    return (
+      <View accessible role="img" aria-label={label} style={styles.tally}>
+        {tally('muted')}
+      </View>
+    );
+  }
   return (
     <Tappable
       role="checkbox"
       aria-checked={voted}
-      label={t('seminars.questions.vote', {number: upvotes, text})}
-      disabled={!isOpen}
+      label={label}
       onNavy={voted}
       onPress={toggle}
-      style={[styles.button, voted && styles.voted]}>
-      <Icon icon={ChevronUpIcon} color={colors[ink]} />
-      <Text variant="pill" weight={700} color={ink}>
-        {number(upvotes)}
-      </Text>
+      style={[styles.tally, voted ? styles.voted : styles.open]}>
+      {tally(voted ? 'onPrimary' : 'primary')}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
+  tally: {
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: sizes.field,
     minHeight: sizes.field,
     padding: space.xs,
     borderRadius: radii.md,
-    backgroundColor: colors.tint,
   },
+  open: {backgroundColor: colors.tint},
   voted: {backgroundColor: colors.primary},
 });

@@ -28,23 +28,20 @@ export default function EntryCard({entry, agenda}) {
     seminar
       ? navigation.navigate('Seminar', {seminarId: id})
       : navigation.navigate('Meeting', {meetingId: id});
+  const badge = seminar ? (
+    <StatePill state={seminar.state} />
+  ) : (
+    <Tag tone="brand" icon={CalendarDaysIcon} label={t('meetings.one')} />
+  );
 
   return (
     <View style={styles.card}>
       <Tappable onPress={open} style={styles.body}>
-        <View style={[styles.top, seminar && styles.besideButton]}>
-          <Hours {...entry} />
-          {seminar ? (
-            <StatePill state={seminar.state} style={styles.badge} />
-          ) : (
-            <Tag
-              tone="brand"
-              icon={CalendarDaysIcon}
-              label={t('meetings.one')}
-              style={styles.badge}
-            />
-          )}
-        </View>
+        <Hours
+          {...entry}
+          badge={badge}
+          style={seminar && styles.besideButton}
+        />
         <View>
           <Text userText variant="subheading" weight={700}>
             {title}
@@ -86,16 +83,11 @@ const styles = StyleSheet.create({
     padding: space.lg,
     borderRadius: radii.sheet,
   },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: space.md,
-    rowGap: space.xs,
+  besideButton: {
+    justifyContent: 'center',
+    minHeight: 36,
+    paddingEnd: sizes.target,
   },
-  besideButton: {minHeight: 36, paddingEnd: sizes.target},
-  badge: {alignSelf: 'center'},
   save: {position: 'absolute', top: space.md, end: space.md},
   watch: {marginHorizontal: space.lg, marginBottom: space.lg},
 });
