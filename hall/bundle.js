@@ -3,7 +3,10 @@ import {createHash} from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {build} from 'vite';
-import {MODELS} from './dimensions.js';
+import {TEMPLATES} from '@exhibition/rules/stands';
+import {REST_AREA} from './dimensions.js';
+
+const MODELS = [...TEMPLATES, REST_AREA];
 
 export const here = file => path.join(import.meta.dirname, file);
 

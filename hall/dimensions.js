@@ -1,12 +1,10 @@
 // Sizes in metres that the models and the page share. A booth stands on the origin and faces +z.
-import {TEMPLATES} from '@exhibition/rules/stands';
 
 export const BOOTH = {width: 6, depth: 4.5};
 export const ROOF = 10;
 
 /** The seating that fills a gap between stands. */
 export const REST_AREA = 'rest';
-export const MODELS = [...TEMPLATES, REST_AREA];
 
 /** The scenes of each model file, from the most detailed. */
 export const LEVELS = ['near', 'middle', 'far'];

@@ -4,13 +4,13 @@ import {NodeIO, getBounds} from '@gltf-transform/core';
 import validator from 'gltf-validator';
 import {TEMPLATES} from '@exhibition/rules/stands';
 import {bundleModels} from '../bundle.js';
-import {BOOTH, LEVELS, MODELS} from '../dimensions.js';
+import {BOOTH, LEVELS} from '../dimensions.js';
 
 const models = await bundleModels();
 const read = async name =>
   (await new NodeIO().readBinary(models[name])).getRoot();
 
-for (const name of MODELS) {
+for (const name of Object.keys(models)) {
   test(`the Khronos validator has no error or warning for ${name}`, async () => {
     const {issues} = await validator.validateBytes(
       new Uint8Array(models[name]),

@@ -13,7 +13,7 @@ const MIP_LEVELS = 4;
 
 export function createAtlas(renderer, {width, height, columns, rows}) {
   const levels = Array.from({length: MIP_LEVELS}, (_, level) => {
-    const pen = createPen(width >> level, height >> level);
+    const pen = createPen(width / 2 ** level, height / 2 ** level);
     return {pen, source: new Texture(pen.canvas)};
   });
   const texture = new DataTexture(null, width * columns, height * rows);
@@ -24,7 +24,6 @@ export function createAtlas(renderer, {width, height, columns, rows}) {
   texture.minFilter = LinearMipmapLinearFilter;
   texture.magFilter = LinearFilter;
   texture.source.dataReady = false;
-  texture.needsUpdate = true;
 
   const capacity = columns * rows;
   /** In order of last use. */
@@ -68,6 +67,10 @@ export function createAtlas(renderer, {width, height, columns, rows}) {
 
     /** Uploads this tile's own mip levels, which is far cheaper than remaking the texture's. */
     paint(tile, content, draw) {
+      // The texture's memory is claimed no sooner than it is needed.
+      if (texture.version === 0) {
+        texture.needsUpdate = true;
+      }
       levels.forEach(({pen, source}, level) => {
         const size = [pen.canvas.width, pen.canvas.height];
         if (level === 0) {

@@ -1,10 +1,10 @@
 // Draws the booths in view: one call for each model and level of detail.
 import {Group} from 'three';
-import {MODELS, REST_AREA} from '../dimensions.js';
+import {REST_AREA} from '../dimensions.js';
 import {boothMaterial} from './boothMaterial.js';
 import {chooseLevels} from './detail.js';
 import {createInstances} from './instances.js';
-import {flatCard, loadModel} from './models.js';
+import {TEMPLATES, flatCard, loadModel} from './models.js';
 
 /** The building, signs and pins take less than 7,000 more. */
 const TRIANGLES = 43_000;
@@ -13,7 +13,7 @@ const LAYOUT = {place: 4, primary: 3, secondary: 3, tile: 4};
 const NO_TILE = [0, 0, 0, 0];
 
 export const modelOf = stand =>
-  stand ? MODELS[stand.template - 1] : REST_AREA;
+  stand ? TEMPLATES[stand.template - 1] : REST_AREA;
 
 export function createBooths(sheetTextures) {
   const group = new Group();

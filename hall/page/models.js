@@ -1,16 +1,26 @@
 // Reads a model into one geometry for each level of detail, whatever its number of materials.
 import {
   DataTexture,
-  Float32BufferAttribute,
+  BufferAttribute,
   BufferGeometry,
   LinearFilter,
   PlaneGeometry,
 } from 'three';
 import {GLTFLoader} from 'three/addons/loaders/GLTFLoader.js';
 import {mergeGeometries} from 'three/addons/utils/BufferGeometryUtils.js';
-import {BRIGHTEST, LEVELS} from '../dimensions.js';
+import {BRIGHTEST, LEVELS, REST_AREA} from '../dimensions.js';
 import {GRAINS, PAINTS} from './boothMaterial.js';
 import {PARTS, SHEET} from './sheet.js';
+
+const FILES = new Map(
+  Array.from(document.querySelectorAll('link[data-model]'), link => [
+    link.dataset.model,
+    link.href,
+  ]),
+);
+
+/** As the build listed them. Importing the rules' list would bring their validator into the page. */
+export const TEMPLATES = [...FILES.keys()].filter(name => name !== REST_AREA);
 
 /** Sheet pixels left out at a picture's edge, where its neighbour would bleed in. */
 const BLEED = 5;
@@ -28,11 +38,13 @@ function partOf(geometry, tint, {paint, grain, glows, picture}) {
     glows ? 1 : 0,
     picture ? 1 : 0,
   ];
-  const attribute = (size, valueOf) =>
-    new Float32BufferAttribute(
-      Array.from({length: position.count}, (_, n) => valueOf(n)).flat(),
-      size,
-    );
+  function attribute(size, valueOf) {
+    const values = new Float32Array(position.count * size);
+    for (let n = 0; n < position.count; n++) {
+      values.set(valueOf(n), n * size);
+    }
+    return new BufferAttribute(values, size);
+  }
   return new BufferGeometry()
     .setIndex(geometry.index)
     .setAttribute(
@@ -54,10 +66,9 @@ function partOf(geometry, tint, {paint, grain, glows, picture}) {
     );
 }
 
-/** `{levels, lightMap}` of the model that the page's `<link data-model>` of that name points to. */
+/** The model's `{levels, lightMap}`. */
 export async function loadModel(name) {
-  const {href} = document.querySelector(`link[data-model="${name}"]`);
-  const {scenes} = await new GLTFLoader().loadAsync(href);
+  const {scenes} = await new GLTFLoader().loadAsync(FILES.get(name));
   let lightMap;
   const levels = LEVELS.map(level => {
     const parts = [];
@@ -94,7 +105,10 @@ export function flatCard() {
   const parts = [0, Math.PI].flatMap(turn =>
     CARD.map(({size, at, ...finish}) => {
       const plane = new PlaneGeometry(...size).translate(...at).rotateY(turn);
-      const topDown = new Float32BufferAttribute([0, 0, 1, 0, 0, 1, 1, 1], 2);
+      const topDown = new BufferAttribute(
+        Float32Array.of(0, 0, 1, 0, 0, 1, 1, 1),
+        2,
+      );
       return partOf(plane.setAttribute('uv1', topDown), [1, 1, 1], finish);
     }),
   );

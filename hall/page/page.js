@@ -1,10 +1,11 @@
 // Joins the parts, and acts on the host's messages.
 import {LinearSRGBColorSpace, PerspectiveCamera, Raycaster} from 'three';
-import {TEMPLATES} from '@exhibition/rules/stands';
+
 import {planFloor} from './floorPlan.js';
 import {createFrames} from './frames.js';
 import {listen} from './input.js';
 import {aim} from './lens.js';
+import {TEMPLATES} from './models.js';
 import {createPictures} from './pictures.js';
 import {createScenery} from './scenery.js';
 import {colourOf} from './shading.js';
@@ -110,7 +111,11 @@ export function createPage(renderer, send) {
       camera,
       visitor?.pose() ?? turntable.pose(plan.plots[0].stand.template),
     );
-    const {needed, isBehind} = scenery.fitTo(camera);
+    const isMoving = Boolean(steering || visitor?.isTravelling());
+    const isAtRest = !isMoving && !input.isPressed();
+    const {needed, isBehind} = scenery.fitTo(camera, {
+      isStill: hasDrawn && isAtRest,
+    });
     renderer.render(scenery.scene, camera);
     if (!hasDrawn) {
       hasDrawn = true;
@@ -118,13 +123,7 @@ export function createPage(renderer, send) {
     }
     pictures.want([...needed, ...(extra?.needed ?? [])]);
 
-    const isMoving = Boolean(steering || visitor?.isTravelling());
-    if (
-      visitor &&
-      !isMoving &&
-      !input.isPressed() &&
-      visitor.place() !== lastPlace
-    ) {
+    if (visitor && isAtRest && visitor.place() !== lastPlace) {
       lastPlace = visitor.place();
       send('place', {place: lastPlace});
     }

@@ -4,21 +4,40 @@ const SPARE = 24;
 
 const keyOf = ({url, size}) => `${size} ${url}`;
 
-async function decoded(src) {
-  // The page loads nothing from an address, so it can be made to call none.
-  if (!/^(data|blob):/.test(src)) {
-    return null;
+/** Only these two kinds of address are read, so the page can be made to call no server. */
+async function blobOf(src) {
+  if (src.startsWith('blob:')) {
+    return (await fetch(src)).blob();
   }
-  const image = Object.assign(new Image(), {src});
-  return image.decode().then(
-    () => image,
-    () => null,
-  );
+  // The server's policy does not let a `data:` address be fetched.
+  const [, base64] = /^data:[^,]*;base64,(.*)$/s.exec(src);
+  const text = atob(base64);
+  const bytes = new Uint8Array(text.length);
+  for (let n = 0; n < text.length; n++) {
+    bytes[n] = text.charCodeAt(n);
+  }
+  return new Blob([bytes]);
 }
+
+/** A bitmap, since its memory can be given back at once, or null for anything unreadable. */
+const decoded = src =>
+  blobOf(src)
+    .then(blob => createImageBitmap(blob))
+    .catch(() => null);
 
 export function createPictures({send, onArrival}) {
   const asked = new Set();
   const kept = new Map();
+  let needed = new Map();
+
+  function askForMore() {
+    for (const [key, picture] of needed) {
+      if (asked.size < AT_ONCE && !kept.has(key) && !asked.has(key)) {
+        asked.add(key);
+        send('wantPicture', picture);
+      }
+    }
+  }
 
   return {
     /** The image, null if there is none to be had, or undefined while it is not here. */
@@ -28,17 +47,15 @@ export function createPictures({send, onArrival}) {
 
     /** Everything that is needed now, the most urgent first. */
     want(pictures) {
-      const needed = new Set();
-      for (const picture of pictures.filter(({url}) => url)) {
-        const key = keyOf(picture);
-        needed.add(key);
-        if (!kept.has(key) && !asked.has(key) && asked.size < AT_ONCE) {
-          asked.add(key);
-          send('wantPicture', picture);
-        }
-      }
+      needed = new Map(
+        pictures.filter(({url}) => url).map(each => [keyOf(each), each]),
+      );
       const spare = [...kept.keys()].filter(key => !needed.has(key));
-      spare.slice(0, -SPARE).forEach(key => kept.delete(key));
+      for (const key of spare.slice(0, -SPARE)) {
+        kept.get(key)?.close();
+        kept.delete(key);
+      }
+      askForMore();
     },
 
     async receive(message) {
@@ -46,6 +63,7 @@ export function createPictures({send, onArrival}) {
       if (asked.has(key)) {
         kept.set(key, await decoded(message.src));
         asked.delete(key);
+        askForMore();
         onArrival();
       }
     },

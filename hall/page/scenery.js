@@ -72,10 +72,13 @@ export function createScenery(renderer, pictures) {
     },
 
     /** Readies the scene for this camera, and gives the state of the sheets' streaming. */
-    fitTo(camera) {
+    fitTo(camera, {isStill} = {}) {
       eye.setFromMatrixPosition(camera.matrixWorld);
       const sightings = sightingsFrom(camera);
-      const streaming = sheets.update(sightings.filter(({stand}) => stand));
+      const streaming = sheets.update(
+        sightings.filter(({stand}) => stand),
+        {height: eye.y, isStill},
+      );
       booths.update(sightings);
       pins.update(sightings);
       building.update(eye);

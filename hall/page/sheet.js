@@ -90,7 +90,7 @@ export function paintSheet(pen, stand, [logo, banner, ...products]) {
     pattern(pen, stand, PARTS.banner);
   }
   if (banner === null) {
-    write(pen, companyName, [320, 130, 560], {size: 64, colour});
+    write(pen, companyName, [320, 130, 560], {size: 64, least: 24, colour});
   }
 
   const [x, y, width, height] = PARTS.name;

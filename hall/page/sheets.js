@@ -2,13 +2,20 @@
 import {createAtlas} from './atlas.js';
 import {SHEET, paintSheet, picturesOf} from './sheet.js';
 
+// On foot, far stands are hidden by near ones. From higher up, small sheets reach further.
 const TIERS = [
-  {isNear: true, reach: 26, scale: 1, columns: 2, rows: 3},
-  {isNear: false, reach: 150, scale: 1 / 4, columns: 8, rows: 12},
+  {isNear: true, reach: () => 26, scale: 1, columns: 2, rows: 3},
+  {
+    isNear: false,
+    reach: height => 55 + Math.min(height, 95),
+    scale: 1 / 4,
+    columns: 8,
+    rows: 12,
+  },
 ];
 
 /** Milliseconds of painting in one frame, after which the rest waits for the next. */
-const PAINT_TIME = 6;
+const PAINT_TIME = {moving: 4, still: 30};
 
 const looks = new WeakMap();
 
@@ -41,15 +48,16 @@ export function createSheets(renderer, pictures) {
      * painted. Gives the pictures that are `needed`, whether painting `isBehind`, and whether
      * every sheet `isWhole`.
      */
-    update(sightings) {
-      const deadline = performance.now() + PAINT_TIME;
+    update(sightings, {height, isStill}) {
+      const deadline =
+        performance.now() + PAINT_TIME[isStill ? 'still' : 'moving'];
       const needed = [];
       let isBehind = false;
       let isWhole = true;
       // Small sheets first: they are quick, and stand in for the large ones.
       for (const {atlas, isNear, reach} of [...tiers].reverse()) {
         const chosen = sightings
-          .filter(({distance}) => distance < reach)
+          .filter(({distance}) => distance < reach(height))
           .slice(0, atlas.capacity);
         const tiles = atlas.hold(chosen.map(({stand}) => lookOf(stand)));
         chosen.forEach((sighting, n) => {

@@ -1,8 +1,9 @@
 import {PerspectiveCamera} from 'three';
-import {TEMPLATES} from '@exhibition/rules/stands';
+
 import {createPen} from './canvas.js';
 import {planFloor} from './floorPlan.js';
 import {aim} from './lens.js';
+import {TEMPLATES} from './models.js';
 import {LONE_CELL, createTurntable} from './turntable.js';
 
 export const planLoneBooth = stand =>

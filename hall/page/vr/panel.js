@@ -44,9 +44,9 @@ export function buttonOffset(name) {
 /** Breaks between words, or anywhere in a word that is longer than the line. */
 function wrap(pen, text, width) {
   const fits = line => pen.measureText(line.trimEnd()).width <= width;
-  return text.split(/\n+/).flatMap(paragraph => {
+  return text.split(/\n+/).flatMap(passage => {
     const lines = [''];
-    const pieces = segments(paragraph, 'word').flatMap(word =>
+    const pieces = segments(passage, 'word').flatMap(word =>
       fits(word) ? word : segments(word, 'grapheme'),
     );
     for (const piece of pieces) {
