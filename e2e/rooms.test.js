@@ -71,6 +71,8 @@ test(`three browsers see and hear each other on ${engine}`, t =>
     await seeMoving(zoe, 'You');
     await assertAccessible(zoe);
     await screenshot(zoe, 'room-check');
+    // This server's clock stands still, and the ring must not be over before it starts.
+    server.advance(Date.now() - server.now());
     await join(zoe);
     await see(sam, 'Video call from Zoë Adler');
     await pressButton(sam, 'Answer');

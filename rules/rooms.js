@@ -70,10 +70,12 @@ export function pageOf(others, size, wanted) {
 const FEW = 3;
 const VOICES_IN_A_CROWD = 3;
 
+export const isMicSent = (muted, others) => !muted || others.length <= FEW;
+
 /** Those of `others` whose microphones to take in. In a crowd, these are the latest speakers. */
 export function voicesOf(others) {
   const open = others.filter(
-    ({streams, muted}) => streams.mic && (!muted || others.length <= FEW),
+    ({streams, muted}) => streams.mic && isMicSent(muted, others),
   );
   return others.length < ROOM_LIMITS.breakoutSize.max
     ? open

@@ -1,5 +1,5 @@
 // The RoomClient, the same on the web and on phones. docs/api-rooms.md describes it.
-import {voicesOf} from '@exhibition/rules/rooms';
+import {isMicSent, voicesOf} from '@exhibition/rules/rooms';
 import {holdAudio} from '../../platform/webrtc';
 import {createEmitter} from '../emitter';
 import {createQueue} from '../queue';
@@ -38,12 +38,13 @@ export function createClient({eventId, userId}, takeSeat) {
       people
         .filter(({streams}) => streams[source])
         .map(({streams}) => ({source, streamId: streams[source]}));
+    const {tracks, muted} = devices.state();
+    const sent = Object.entries(tracks).filter(
+      ([source]) => source !== 'mic' || isMicSent(muted, others),
+    );
     const shown = others.filter(one => shownIds.includes(one.userId));
     return [
-      ...Object.entries(devices.state().tracks).map(([source, track]) => ({
-        source,
-        track,
-      })),
+      ...sent.map(([source, track]) => ({source, track})),
       ...watch(voicesOf(others), 'mic'),
       ...watch(others, 'screen').slice(0, 1),
       ...watch(shown, 'camera'),

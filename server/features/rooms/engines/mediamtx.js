@@ -38,7 +38,8 @@ export function createMediamtx(address) {
   }
 
   return {
-    capacity: 2000,
+    // About four cores' worth.
+    capacity: 1400,
     tileBudget: 450,
     wake() {},
     stop() {},

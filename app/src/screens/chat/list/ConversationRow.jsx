@@ -195,6 +195,6 @@ const styles = StyleSheet.create({
   words: {flex: 1, gap: 2},
   line: {flexDirection: 'row', alignItems: 'center', gap: 6},
   shrink: {flexShrink: 1},
-  atEnd: {marginStart: 'auto'},
+  atEnd: {flexShrink: 0, marginStart: 'auto'},
   tag: {marginTop: space.xs},
 });
