@@ -11,16 +11,14 @@ journey(
   '7: two stays of 6 seconds within 10 minutes are 1 visit and 1 unique visitor',
   async ({server, openPage}) => {
     const show = await cardShow(server);
+    // Reduced motion opens the hall as a list, which spares drawing it in software.
+    const open = (person, path) =>
+      openAs(openPage, show, person, path, {reducedMotion: 'reduce'});
     const staff = await show.stand('Lumen', 'Lena', {
       description: 'Lamps for every room',
     });
     const visitor = await show.visitor('Ana Ferreira');
-    const page = await openAs(
-      openPage,
-      show,
-      visitor,
-      `stands/${staff.exhibitorId}`,
-    );
+    const page = await open(visitor, `stands/${staff.exhibitorId}`);
 
     async function stay() {
       const reported = page.waitForResponse(
@@ -37,7 +35,7 @@ journey(
     const second = await stay();
     assert.equal(new Set([...first, ...second].map(({id}) => id)).size, 2);
 
-    const staffs = await openAs(openPage, show, staff, '');
+    const staffs = await open(staff, '');
     await pressButton(staffs, 'Menu');
     await pressButton(staffs, 'Stats');
     await total(staffs, '1 Visits').waitFor();

@@ -8,7 +8,6 @@ import {total} from './steps/stats.js';
 import {
   assertAccessible,
   journey,
-  screenshot,
   see,
   seeNo,
   signIn,
@@ -58,7 +57,6 @@ journey(
       .nth(23)
       .waitFor();
     await assertAccessible(page);
-    await screenshot(page, 'console-stats');
 
     const [file] = await Promise.all([
       page.waitForEvent('download'),

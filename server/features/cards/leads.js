@@ -97,10 +97,8 @@ export function createLeads(services) {
       .map(({userId}) => userId);
   }
 
-  const meetingsOf = ({exhibitorId}) => services.meetings.ofLeads(exhibitorId);
-
   /** These people as whole leads, in the same order, less any who no longer consent. */
-  async function describe(stand, userIds, meetings) {
+  async function describe(stand, userIds) {
     if (userIds.length === 0) {
       return [];
     }
@@ -114,6 +112,7 @@ export function createLeads(services) {
         .where('cards.userId', 'in', userIds),
     );
     const activity = await activityOf(db, exhibitorId, rows);
+    const meetings = await services.meetings.ofLeads(exhibitorId, userIds);
     const byId = new Map(rows.map(row => [row.userId, row]));
     return userIds
       .map(userId => byId.get(userId))
@@ -137,7 +136,7 @@ export function createLeads(services) {
   }
 
   const one = async (stand, userId) =>
-    found((await describe(stand, [userId], await meetingsOf(stand)))[0]);
+    found((await describe(stand, [userId]))[0]);
 
   const teamOf = (trx, {exhibitorId}) =>
     trx
@@ -183,7 +182,7 @@ export function createLeads(services) {
       const end = offset + PAGE_SIZE;
       const shown = ids.slice(offset, end);
       return {
-        items: await describe(stand, shown, await meetingsOf(stand)),
+        items: await describe(stand, shown),
         next: end < ids.length ? String(end) : undefined,
         total: ids.length,
       };
@@ -191,9 +190,8 @@ export function createLeads(services) {
 
     /** Every lead that passes `filter`, each through `convert`, letting other requests in between. */
     async all(stand, filter, convert) {
-      const meetings = await meetingsOf(stand);
       return inBatches(await idsOf(stand, filter), async batch =>
-        (await describe(stand, batch, meetings)).map(convert),
+        (await describe(stand, batch)).map(convert),
       );
     },
 

@@ -1,10 +1,12 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 import StackPage from '../../components/StackPage';
 import Button from '../../components/ui/Button';
 import QueryState from '../../components/ui/QueryState';
 import useCurrentEvent from '../../hooks/useCurrentEvent';
 import {useConversationSearchInfiniteQuery} from '../../store/chatInbox';
+import {space} from '../../theme';
 import PersonRow from '../cards/parts/PersonRow';
 import useBlocking from '../chat/details/useBlocking';
 
@@ -45,11 +47,15 @@ export default function BlockedPeople() {
           title: t('privacy.blocked.empty'),
           hint: t('privacy.blocked.emptyHint'),
         }}>
-        {({pages}) =>
-          pages
-            .flatMap(page => page.items)
-            .map(item => <Blocked key={item.id} conversation={item} />)
-        }
+        {({pages}) => (
+          <View style={styles.rows}>
+            {pages
+              .flatMap(page => page.items)
+              .map(item => (
+                <Blocked key={item.id} conversation={item} />
+              ))}
+          </View>
+        )}
       </QueryState>
       {query.hasNextPage && (
         <Button
@@ -62,3 +68,5 @@ export default function BlockedPeople() {
     </StackPage>
   );
 }
+
+const styles = StyleSheet.create({rows: {gap: space.md}});

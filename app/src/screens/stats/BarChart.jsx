@@ -84,23 +84,25 @@ export default function BarChart({label, bars}) {
 }
 
 const styles = StyleSheet.create({
-  chart: {flexDirection: 'row', gap: space.sm, paddingTop: space.lg},
+  chart: {flexDirection: 'row', gap: space.sm},
   fill: {flex: 1, gap: space.xs},
   row: {flexDirection: 'row'},
   scale: {
     height: HEIGHT + space.lg,
-    marginTop: -space.sm,
+    marginTop: space.sm,
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
   plot: {
     flexDirection: 'row',
-    height: HEIGHT + 1,
+    // With room for the number above the highest bar.
+    height: space.lg + HEIGHT + 1,
     borderBottomWidth: 1,
     borderBottomColor: colors.outline,
   },
   upperHalf: {
     position: 'absolute',
+    top: space.lg,
     width: '100%',
     height: HEIGHT / 2,
     borderTopWidth: 1,
