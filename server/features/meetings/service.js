@@ -59,11 +59,15 @@ export function createMeetings(services) {
       ]);
     },
 
-    /** A stand's meetings, by the id of their visitor. */
-    async ofLeads(exhibitorId) {
+    /** A stand's meetings, with all visitors or with `userIds`, by the id of their visitor. */
+    async ofLeads(exhibitorId, userIds) {
       const byVisitor = new Map();
       const meetings = await findMeetings(db, query =>
-        query.where('meetings.exhibitorId', '=', exhibitorId),
+        query
+          .where('meetings.exhibitorId', '=', exhibitorId)
+          .$if(Boolean(userIds), some =>
+            some.where('requesterId', 'in', ['', ...userIds]),
+          ),
       );
       for (const meeting of meetings) {
         const {id, requesterId, chosenSlot, topic} = meeting;

@@ -56,6 +56,16 @@ export function createUpkeep(services, changes) {
       liesWithin(event, slot, meeting.minutes),
     );
 
+  // Most meetings are booked well inside any new times, and need not be read.
+  const mayFallOutside =
+    ({startsAt, endsAt}) =>
+    eb =>
+      eb.or([
+        eb('openUntil', '>', clock.iso()),
+        eb('meetings.startsAt', '<', startsAt),
+        eb('meetings.endsAt', '>', endsAt),
+      ]);
+
   const fallsOutside = (event, meeting) =>
     meeting.status === 'accepted'
       ? !liesWithin(event, meeting.chosenSlot, meeting.minutes)
@@ -105,14 +115,14 @@ export function createUpkeep(services, changes) {
   return {
     /** The meetings that an event with these times could no longer hold. */
     outside: async event =>
-      (await ahead(db, event.id)).filter(meeting =>
+      (await ahead(db, event.id, mayFallOutside(event))).filter(meeting =>
         fallsOutside(event, meeting),
       ),
 
     /** Cancels those, under the caller's lock on the event. Call what it gives after the commit. */
     async fitToEvent(trx, event) {
       const saved = [];
-      for (const meeting of await ahead(trx, event.id)) {
+      for (const meeting of await ahead(trx, event.id, mayFallOutside(event))) {
         const slots = slotsWithin(event, meeting);
         if (fallsOutside(event, meeting)) {
           saved.push(
