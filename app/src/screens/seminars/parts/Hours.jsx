@@ -17,7 +17,7 @@ export default function Hours({startsAt, endsAt, badge, style}) {
     ? ['yours', own.zone]
     : ['event', event.timezone];
 
-  const there = style => time.formatIn(zone, startsAt, style);
+  const there = part => time.formatIn(zone, startsAt, part);
   const reading =
     dayOf(startsAt, zone) === time.dayOf(startsAt)
       ? there('time')
