@@ -8,7 +8,7 @@ import {colors, radii, space} from '../../theme';
 
 /**
  * The 16:9 area of a video. `notice` is `{title, hint, icon, busy, action}`: it stands in for
- * the picture, or lies over `children`. The area grows if its words need more room.
+ * the picture, or covers `children`. The area grows if its words need more room.
  */
 export default function Frame({notice, children}) {
   return (
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.lg,
   },
-  veil: {backgroundColor: colors.veil},
+  veil: {backgroundColor: colors.primaryDark},
 });

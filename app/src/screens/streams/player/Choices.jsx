@@ -9,23 +9,23 @@ import {LANGUAGE_NAMES} from '@exhibition/rules/languages';
 import Button from '../../../components/ui/Button';
 import ChoiceSheet from '../../../components/ui/ChoiceSheet';
 import IconButton from '../../../components/ui/IconButton';
+import useWide from '../../../hooks/useWide';
 import {space} from '../../../theme';
 
-function Choice({title, icon, options, value, onChange}) {
+function Choice({title, icon, options, value, onChange, iconOnly}) {
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const {label} = options.find(option => option.value === value);
+  const name = t('streams.player.choice', {title, value: label});
+  const button = {variant: 'tonal', icon, onPress: () => setOpen(true)};
   return (
     options.length > 1 && (
       <>
-        <Button
-          compact
-          variant="tonal"
-          icon={icon}
-          label={label}
-          aria-label={t('streams.player.choice', {title, value: label})}
-          onPress={() => setOpen(true)}
-        />
+        {iconOnly ? (
+          <IconButton {...button} label={name} />
+        ) : (
+          <Button compact {...button} label={label} aria-label={name} />
+        )}
         <ChoiceSheet
           visible={isOpen}
           onClose={() => setOpen(false)}
@@ -42,6 +42,7 @@ function Choice({title, icon, options, value, onChange}) {
 /** Language, captions, quality and full screen. What offers no choice is left out. */
 export default function Choices({stream, choice, onChoose, onFullScreen}) {
   const {t} = useTranslation();
+  const isWide = useWide();
   const named = tag => ({value: tag, label: LANGUAGE_NAMES[tag]});
   const menus = {
     audio: {
@@ -64,6 +65,8 @@ export default function Choices({stream, choice, onChoose, onFullScreen}) {
     },
     quality: {
       icon: AdjustmentsHorizontalIcon,
+      // On a phone the row has room for two words, and the questions need the rest.
+      iconOnly: !isWide,
       options: stream.qualities.map(value => ({
         value,
         label: t(`streams.quality.${value}`),
