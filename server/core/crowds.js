@@ -5,16 +5,16 @@ const GATHER_FOR = 500;
 
 /**
  * `add(key, item)` calls `flush(key, items)` half a second later, once for all that were
- * added meanwhile. Two flushes of one key never overlap.
+ * added meanwhile. Two flushes of one key never overlap. `stretch()` may give a longer wait.
  */
-export function gathering({jobs}, name, flush) {
+export function gathering({jobs}, name, flush, stretch = () => 0) {
   const waiting = new Map();
   let isClosed = false;
 
   const wait = key =>
     setTimeout(
       () => isClosed || jobs.inBackground(name, () => run(key)),
-      GATHER_FOR,
+      Math.max(GATHER_FOR, stretch()),
     ).unref();
 
   async function run(key) {

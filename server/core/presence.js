@@ -2,6 +2,10 @@ import {trackRemoteSockets} from './cluster/remoteSockets.js';
 import {emitInSlices, gathering, occupy, socketsIn} from './crowds.js';
 import {rooms} from './realtime.js';
 
+// Every open hall hears of staff who come and go. With 10,000 connected, doing so every three
+// seconds leaves the server free to let the rest in.
+const WAIT_PER_SOCKET = 0.3;
+
 const personRoom = (eventId, userId) => `presence:${eventId}:person:${userId}`;
 const standRoom = (eventId, exhibitorId) =>
   `presence:${eventId}:stand:${exhibitorId}`;
@@ -38,7 +42,7 @@ export function createPresence(services) {
   const stateOf = (eventId, userIds) =>
     mapOf(userIds, userId => isOnline(eventId, userId));
 
-  const changes = gathering(services, 'presence', async (eventId, callers) => {
+  async function tellChanges(eventId, callers) {
     const tell = (room, update) =>
       emitInSlices(io, room, 'presence:update', update);
     const movedAt = new Map();
@@ -64,7 +68,14 @@ export function createPresence(services) {
         exhibitorIds: [...movedAt.keys()],
       });
     }
-  });
+  }
+
+  const changes = gathering(
+    services,
+    'presence',
+    tellChanges,
+    () => sockets.size * WAIT_PER_SOCKET,
+  );
 
   realtime.onConnect(socket => {
     const {caller} = socket.data;
