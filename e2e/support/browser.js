@@ -13,6 +13,8 @@ const FLAGS = [
   '--allow-loopback-in-peer-connection',
   '--use-angle=swiftshader',
   '--enable-unsafe-swiftshader',
+  // Only WebGL goes through the software renderer; whole pages would crawl.
+  '--disable-gpu-compositing',
 ];
 
 // How the browser answers a page that asks for the camera. By default it has none to give.

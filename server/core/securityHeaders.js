@@ -13,8 +13,8 @@ export function securityHeaders({isHttps, publicUrl}) {
       directives: {
         // Previews of picked files, and the QR scanner's worker, are blob: addresses.
         imgSrc: ["'self'", 'data:', 'blob:'],
-        // The player feeds video through a blob: address, and the studio's AAC encoder is WebAssembly.
-        mediaSrc: ["'self'", 'blob:'],
+        // The player feeds video and captions through blob: and data: addresses, and the studio's AAC encoder is WebAssembly.
+        mediaSrc: ["'self'", 'blob:', 'data:'],
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         workerSrc: ["'self'", 'blob:'],
         connectSrc: ["'self'", 'blob:', publicUrl.replace(/^http/, 'ws')],
