@@ -142,7 +142,7 @@ describe.each([
     expect(self).toMatchObject({isHost: true, muted: true, breakout: 0});
 
     await Promise.all([
-      once('change', () => client.participants()[3].muted === false),
+      once('change', () => client.state().self?.muted === false),
       client.setMic(true),
       client.setCamera(true),
     ]);
