@@ -46,7 +46,10 @@ test('any screen address gives its page, and only hashed assets are cached for g
 test('pages and refusals carry the security headers', async () => {
   for (const url of ['/', '/api/me']) {
     const {headers} = await fetch(server.origin + url);
-    assert.match(headers.get('content-security-policy'), /script-src 'self';/);
+    assert.match(
+      headers.get('content-security-policy'),
+      /script-src 'self' 'wasm-unsafe-eval';/,
+    );
     assert.equal(headers.get('referrer-policy'), 'no-referrer');
   }
 });
