@@ -11,6 +11,9 @@ const server = `http://127.0.0.1:${process.env.PORT || 3000}`;
 
 const extensions = ['.web.jsx', '.web.js', '.jsx', '.mjs', '.js', '.json'];
 
+const SHARED_PARTS =
+  /src[\\/](components[\\/](ui[\\/]|TabHeader)|hooks[\\/])|react-native-heroicons/;
+
 /** These libraries publish JSX in files named .js. */
 const jsxInLibraries = {
   name: 'jsx-in-libraries',
@@ -110,6 +113,8 @@ module.exports = defineConfig(({command}) => ({
     chunkSizeWarningLimit: 1200,
     rolldownOptions: {
       checks: {bundlerTimings: false},
+      // Left alone, each shared part and icon is a file, and each file a round trip.
+      output: {codeSplitting: {groups: [{name: 'kit', test: SHARED_PARTS}]}},
       input: {
         client: here('web/index.html'),
         console: here('web/console/index.html'),

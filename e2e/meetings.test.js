@@ -65,7 +65,7 @@ journey(
         zone: 'Asia/Tokyo',
       },
     );
-    await see(tokyo, /Next staffed: .*8:00 PM, Tokyo/);
+    await see(tokyo, /Next staffed: .*20:00, Tokyo/);
 
     const berlin = await openAs(openPage, show, staff, 'availability', {
       viewport: 'desk',
@@ -88,14 +88,14 @@ journey(
     await choice(
       tokyo,
       'checkbox',
-      /Saturday.*5:00 PM.*Their time: 9:00 AM \(Berlin, UTC\+1\)/,
+      /Saturday.*17:00.*Their time: 0?9:00 \(Berlin, UTC\+1\)/,
     ).click();
     await check(tokyo, 'picker');
     await pressButton(tokyo, 'Send request');
     await see(tokyo, 'Offered to Lumen');
 
     await choice(berlin, 'button', /Kenji/).click();
-    await see(berlin, 'Their time: 5:00 PM (Tokyo, UTC+9)');
+    await see(berlin, 'Their time: 17:00 (Tokyo, UTC+9)');
     await check(berlin, 'answer');
     await pressButton(berlin, 'Accept');
     await see(tokyo, 'Confirmed');
@@ -115,7 +115,7 @@ journey(
     await choice(
       tokyo,
       'radio',
-      /Sunday.*4:00 PM.*Their time: 9:00 AM \(Berlin, UTC\+2\)/,
+      /Sunday.*16:00.*Their time: 0?9:00 \(Berlin, UTC\+2\)/,
     ).click();
     await check(tokyo, 'move');
     await pressButton(tokyo, 'Accept');
@@ -136,7 +136,7 @@ journey(
     await choice(
       berlin,
       'button',
-      /^Kenji, 9:00 AM – 9:30 AM, with Lena/,
+      /^Kenji, 0?9:00 – 0?9:30, with Lena/,
     ).waitFor();
     await check(berlin, 'team');
 

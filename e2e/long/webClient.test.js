@@ -91,7 +91,7 @@ function asPhoneBrowser() {
   ServiceWorkerRegistration.prototype.showNotification = async (
     title,
     options,
-  ) => window.shown.push({title});
+  ) => window.shown.push({title, ...options});
   Object.defineProperty(document, 'visibilityState', {get: () => 'hidden'});
 }
 

@@ -100,7 +100,7 @@ test('iOS copies and registers every bundled font', () => {
   );
 });
 
-test('Android asks only for the network, camera, microphone and notifications', async () => {
+test('Android asks only for the network, camera, microphone, notifications and what calls need', async () => {
   const {manifest} = await AndroidConfig.Manifest.readAndroidManifestAsync(
     path.join(APP, ANDROID_MAIN, 'AndroidManifest.xml'),
   );
@@ -112,6 +112,11 @@ test('Android asks only for the network, camera, microphone and notifications', 
     'CAMERA',
     'RECORD_AUDIO',
     'POST_NOTIFICATIONS',
+    'ACCESS_NETWORK_STATE',
+    'CHANGE_NETWORK_STATE',
+    'MODIFY_AUDIO_SETTINGS',
+    'WAKE_LOCK',
+    'VIBRATE',
   ]);
 });
 

@@ -64,7 +64,8 @@ export async function startI18n(language, used = ['app']) {
     fallbackLng: DEFAULT_LANGUAGE,
     saveMissing: true,
     missingKeyHandler: loadFallback,
-    ns: namespaces,
+    // i18next changes the list that it is given.
+    ns: [...namespaces],
     defaultNS: 'app',
     resources: {},
     // React escapes what it renders.

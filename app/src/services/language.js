@@ -38,7 +38,8 @@ async function profileChanges() {
   const {formats} = currentReader();
   return {
     ...(language !== user.locale && {locale: language}),
-    ...(formats !== user.formats && {formats}),
+    // An older server has no such field, and would be told for ever.
+    ...('formats' in user && formats !== user.formats && {formats}),
   };
 }
 

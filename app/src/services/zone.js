@@ -42,7 +42,8 @@ function tellAccount() {
   const {status, user} = session.state();
   if (
     status === 'signedIn' &&
-    !state.isChosen &&
+    // An older server has no such field, and would be told for ever.
+    user.zoneChosen === false &&
     user.timezone !== state.device
   ) {
     // The next connection tries again.

@@ -10,6 +10,7 @@ import SearchBox from './SearchBox';
 import Sheet from './Sheet';
 
 const SEARCHABLE_ABOVE = 12;
+const FIRST_ROWS = 20;
 
 export default function ChoiceSheet({
   visible,
@@ -73,7 +74,7 @@ function Choices({title, value, options, isLong, choose}) {
         aria-label={title}
         data={shown}
         keyExtractor={option => String(option.value)}
-        initialNumToRender={SEARCHABLE_ABOVE}
+        initialNumToRender={FIRST_ROWS}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         renderItem={({item}) => (

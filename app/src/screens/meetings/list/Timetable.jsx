@@ -51,6 +51,8 @@ export default function Timetable({team, meetings, day, onOpen}) {
   // The shortest meeting is still tall enough for a thumb.
   const shortest = Math.min(30, ...meetings.map(({minutes}) => minutes));
   const scale = (sizes.field * fontScale) / (shortest * MINUTE);
+  // Text grows only as far as the grid does, and a browser reports no scale.
+  const toScale = {maxFontSizeMultiplier: fontScale};
   const head = {height: sizes.target * fontScale};
   const hourRow = {height: HOUR * scale};
   function place({start, end}) {
@@ -76,10 +78,19 @@ export default function Timetable({team, meetings, day, onOpen}) {
         })}
         onPress={() => onOpen(meeting)}
         style={[styles.span, styles.meeting, place(spanOfMeeting(meeting))]}>
-        <Text userText variant="pill" color="onPrimary" numberOfLines={1}>
+        <Text
+          userText
+          variant="pill"
+          color="onPrimary"
+          numberOfLines={1}
+          {...toScale}>
           {name}
         </Text>
-        <Text variant="tag" color="onPrimaryMuted" numberOfLines={1}>
+        <Text
+          variant="tag"
+          color="onPrimaryMuted"
+          numberOfLines={1}
+          {...toScale}>
           {hoursText}
         </Text>
       </Tappable>
@@ -89,7 +100,7 @@ export default function Timetable({team, meetings, day, onOpen}) {
   const column = member => (
     <View key={member.userId} style={styles.column}>
       <View style={[styles.head, head]}>
-        <Text userText centered variant="pill" numberOfLines={2}>
+        <Text userText centered variant="pill" numberOfLines={2} {...toScale}>
           {member.name}
         </Text>
       </View>
@@ -110,7 +121,7 @@ export default function Timetable({team, meetings, day, onOpen}) {
           .filter(inRange)
           .map((span, index) => (
             <View key={index} style={[styles.span, styles.block, place(span)]}>
-              <Text variant="tag" color="warning">
+              <Text variant="tag" color="warning" {...toScale}>
                 {t('meetings.team.blocked')}
               </Text>
             </View>
@@ -130,7 +141,7 @@ export default function Timetable({team, meetings, day, onOpen}) {
         <View style={head} />
         {hours.map(hour => (
           <View key={hour} style={[styles.hour, styles.scale, hourRow]}>
-            <Text variant="tag" color="muted">
+            <Text variant="tag" color="muted" {...toScale}>
               {time.format(hour, 'time')}
             </Text>
           </View>
