@@ -15,6 +15,9 @@ export function issuePassword() {
   return {password, hash: typeableHash(password)};
 }
 
+export const isIssuedPassword = (user, password) =>
+  sameSecret(user.passwordHash, typeableHash(password));
+
 const decoy = await hashChosen(randomUUID());
 
 /** Costs one Argon2 run for any `user`, or none, so timing tells nothing about the account. */
@@ -24,7 +27,5 @@ export async function isRightPassword(user, password) {
     isChosen ? user.passwordHash : decoy,
     composed(password),
   );
-  return user?.passwordIssued
-    ? sameSecret(user.passwordHash, typeableHash(password))
-    : matches;
+  return user?.passwordIssued ? isIssuedPassword(user, password) : matches;
 }

@@ -1,6 +1,6 @@
 import {Refusal, invalidField} from '@exhibition/rules/errors';
 import {MINUTE} from '@exhibition/rules/time';
-import {hashChosen, isRightPassword} from './passwords.js';
+import {hashChosen, isIssuedPassword, isRightPassword} from './passwords.js';
 
 export function createSignIn(services, accounts) {
   const {db, sessions, limits} = services;
@@ -36,7 +36,7 @@ export function createSignIn(services, accounts) {
       if (!(await checkPassword(user.authId, ip, user, currentPassword))) {
         throw invalidField('currentPassword', 'wrong_password');
       }
-    } else if (await isRightPassword(user, password)) {
+    } else if (isIssuedPassword(user, password)) {
       // The organiser has seen the issued one.
       throw invalidField('password', 'same_password');
     }
