@@ -86,6 +86,10 @@ const ACCESS_ERRORS = [
   'forbidden',
 ];
 
+// A read token serves any event, so a reader's route within one checks the invitation itself.
+const refusedBy = ({access, url}) =>
+  access === 'reader' && url.includes(':eventId') ? OUTSIDE : REFUSED[access];
+
 const target = {eventId: show.id, exhibitorId: staff.exhibitorId};
 
 function callRoute({method, url}, name) {
@@ -103,7 +107,7 @@ for (const declaration of server.app.declared.routes) {
   test(`${declaration.name} is for ${declaration.access}`, async () => {
     for (const name of Object.keys(callers)) {
       const {status, body} = await callRoute(declaration, name);
-      const expected = REFUSED[declaration.access][name];
+      const expected = refusedBy(declaration)[name];
       const seen = `${name} got ${status} ${body.error}`;
       if (expected) {
         assert.equal(body.error, expected, seen);

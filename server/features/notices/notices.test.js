@@ -71,7 +71,7 @@ test('what stays unread is mailed once, in the reader’s language and zone', as
   const [{text, html}] = mailsTo(visitor);
   assert.match(
     text,
-    /\(Tokyo, UTC\+9\): Sam Staff schrieb: <b>Preis<\/b> \$t\(notices\.open\) \{\{when\}\}/,
+    /\(Tokio, UTC\+9\): Sam Staff schrieb: <b>Preis<\/b> \$t\(notices\.open\) \{\{when\}\}/,
   );
   assert.doesNotMatch(html, /<b>/);
 
