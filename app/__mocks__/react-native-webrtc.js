@@ -1,5 +1,5 @@
 // The library's JavaScript surface with no native half: offers are real enough to be answered,
-// and no packet is sent.
+// and no packet is sent. What would crash Android's native half is noted in `crashes`.
 import {createElement} from 'react';
 import {offerOf} from '../../server/testing/roomsOffer';
 
@@ -8,20 +8,33 @@ export const webrtc = {
   allowed: {audio: true, video: true},
   tracks: new Set(),
   connections: new Set(),
+  streams: new Set(),
+  crashes: [],
 };
 
 function newTrack(kind) {
   const track = {kind, enabled: true, stop() {}};
-  track.release = () => webrtc.tracks.delete(track);
+  track.release = () => {
+    track.isDisposed = true;
+    webrtc.tracks.delete(track);
+  };
   return track;
 }
 
 export class MediaStream {
   constructor(tracks) {
     this.getTracks = () => tracks;
+    webrtc.streams.add(this);
   }
+
   toURL = () => 'stream';
-  release() {}
+
+  release() {
+    if (this.getTracks().some(({isDisposed}) => isDisposed)) {
+      webrtc.crashes.push('released a stream after its track');
+    }
+    webrtc.streams.delete(this);
+  }
 }
 
 export const mediaDevices = {
@@ -38,12 +51,17 @@ export const mediaDevices = {
 };
 
 export class RTCPeerConnection {
+  getReceivers() {
+    return this.receiver ? [this.receiver] : [];
+  }
+
   addTransceiver(source, {direction}) {
     Object.assign(this, {kind: source.kind ?? source, direction});
     webrtc.connections.add(this);
+    this.receiver = {track: newTrack(this.kind)};
     return {
       sender: {getStats: async () => new Map()},
-      receiver: {track: newTrack(this.kind)},
+      receiver: this.receiver,
       setCodecPreferences() {},
     };
   }
@@ -55,11 +73,15 @@ export class RTCPeerConnection {
   async setLocalDescription() {}
 
   async setRemoteDescription() {
+    if (!webrtc.connections.has(this)) {
+      webrtc.crashes.push('answered a closed connection');
+    }
     this.connectionState = 'connected';
     this.onconnectionstatechange();
   }
 
   close() {
+    this.receiver?.track.release();
     webrtc.connections.delete(this);
   }
 }

@@ -112,6 +112,8 @@ test('Android asks only for the network, camera, microphone, notifications and w
     'CAMERA',
     'RECORD_AUDIO',
     'POST_NOTIFICATIONS',
+    'BLUETOOTH',
+    'BLUETOOTH_CONNECT',
     'ACCESS_NETWORK_STATE',
     'CHANGE_NETWORK_STATE',
     'MODIFY_AUDIO_SETTINGS',

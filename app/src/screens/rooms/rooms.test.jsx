@@ -69,6 +69,8 @@ test('an answered call outlives a lost signal, and leaving frees the devices', a
   await press('Leave');
   await connectionsAre(0);
   expect(webrtc.tracks.size).toBe(0);
+  expect(webrtc.streams.size).toBe(0);
+  expect(webrtc.crashes).toEqual([]);
   expect(InCallManager.stop).toHaveBeenCalled();
 });
 

@@ -89,6 +89,10 @@ export function openLink(
         ? request('publish', {source, offer: offer.sdp})
         : request('watch', {streamId, offer: offer.sdp}));
       linkId = reply.linkId;
+      // Android crashes on an answer for a connection that is closed.
+      if (isOver) {
+        return;
+      }
       await connection.setRemoteDescription({
         type: 'answer',
         sdp: reply.answer,
