@@ -1,34 +1,28 @@
 // Reads WebVTT and SRT, and writes WebVTT. A cue is `{startMs, endMs, text}` with plain text.
-import {isUtf8} from 'node:buffer';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import {decodeHTMLStrict} from 'entities';
+import {withoutDirectionMarks} from '@exhibition/rules/cards';
 import {invalidField} from '@exhibition/rules/errors';
-import {tidyText} from '@exhibition/rules/text';
+import {plainDigits, tidyText} from '@exhibition/rules/text';
 import {HOUR, SECOND} from '@exhibition/rules/time';
+import {decodeCaptions} from './captionEncoding.js';
 
-const LONGEST_LINE = 1000;
+// Enough of a line to tell what it is. The patterns below are not run on more.
+const LINE_START = 80;
 
 const TIME = String.raw`(?:(\d{1,2}):)?([0-5]?\d):([0-5]\d)(?:[.,](\d{1,3}))?`;
 const TIMING = new RegExp(String.raw`^${TIME}\s*-->\s*${TIME}(?:\s|$)`);
-const MEANT_AS_TIMING = /-->|^\d+:\d+:\d+[.,]\d+\s*\S+\s*\d+:\d+/;
+// An arrow beside a time, two exact times with anything between, or one alone on its line.
+const MEANT_AS_TIMING =
+  /:[\d.,]+\s*-->|-->\s*\d+:|^[\d:]+:\d\d[.,]\d+[^\p{L}\d]+\d+:\d|^\d+:\d\d:\d\d[.,]\d{3}$/u;
 const NOT_A_CUE = /^(WEBVTT|NOTE|STYLE|REGION)(\s|$)/;
 
+const LINE_BREAK = /<br ?\/?>/gi;
+// Without its styling, ruby's reading aid would run on as if it were the next word.
+const RUBY_TEXT = /<r[tp](?:\.[^<>]*)?>[^<]*/gi;
 const MARKUP =
-  /<\/?(?:[biucv]|font|ruby|rt|lang)(?:[.\s][^<>]*)?>|<[\d:.]+>|\{\\[^{}]*\}/gi;
-const ENTITIES = {amp: '&', lt: '<', gt: '>', nbsp: ' ', lrm: '', rlm: ''};
+  /<\/?(?:[bciuv]|em|strong|span|font|ruby|r[tp]|lang)(?:[.\s][^<>]*)?>|<[\d:.]+>|\{\\[^{}]*\}/gi;
 
 const broken = (code, line) => invalidField('file', `caption_${code}`, {line});
-
-function decode(bytes) {
-  const encoding =
-    isUtf8(bytes) && !bytes.includes(0)
-      ? 'UTF-8'
-      : chardet.detect(bytes.subarray(0, 65_536));
-  if (!iconv.encodingExists(encoding)) {
-    throw broken('empty');
-  }
-  return iconv.decode(bytes, encoding);
-}
 
 const toMs = ([hours = 0, minutes, seconds, fraction = '']) =>
   ((hours * 60 + Number(minutes)) * 60 + Number(seconds)) * SECOND +
@@ -36,11 +30,18 @@ const toMs = ([hours = 0, minutes, seconds, fraction = '']) =>
 
 const plain = lines =>
   tidyText(
-    lines
-      .join('\n')
-      .replace(MARKUP, '')
-      .replace(/&(amp|lt|gt|nbsp|lrm|rlm);/g, (_, name) => ENTITIES[name]),
+    decodeHTMLStrict(
+      lines
+        .join('\n')
+        .replace(LINE_BREAK, '\n')
+        .replace(RUBY_TEXT, '')
+        .replace(MARKUP, ''),
+    ),
   ).replace(/\n\s+/g, '\n');
+
+// Right-to-left editors put marks around numbers and times too, and may use local digits.
+const startOf = line =>
+  plainDigits(withoutDirectionMarks(line.slice(0, LINE_START))).trim();
 
 function cueAt(line, number) {
   const times = TIMING.exec(line);
@@ -54,28 +55,35 @@ function cueAt(line, number) {
   return {startMs, endMs, lines: []};
 }
 
-/** The cues in a file, in time order. A broken one is refused with its line. */
-export function readCaptions(bytes) {
-  const lines = decode(bytes)
-    .split(/\r*\n|\r/)
-    .map(line => line.slice(0, LONGEST_LINE).trim());
-  const isWebVtt = lines.find(Boolean)?.startsWith('WEBVTT');
+/** The cues in a file in `language`, in time order. A broken one is refused with its line. */
+export function readCaptions(bytes, language) {
+  const lines = decodeCaptions(bytes, language)
+    .split(/\r{0,2}\n|\r/)
+    .map(line => line.trim());
+  const starts = lines.map(line => line && startOf(line));
+  const isWebVtt = starts.find(Boolean)?.startsWith('WEBVTT');
   const cues = [];
   let open;
 
-  lines.forEach((line, index) => {
-    const followsBlank = !lines[index - 1];
-    const next = lines[index + 1] || (isWebVtt ? '' : lines[index + 2]) || '';
+  starts.forEach((start, index) => {
+    if (!start) {
+      return;
+    }
+    const followsBlank = !starts[index - 1];
+    const isDoubleSpaced = !isWebVtt && followsBlank;
+    const next =
+      starts[index + 1] || (isDoubleSpaced && starts[index + 2]) || '';
+    const opensBlock = isWebVtt && followsBlank;
     const namesCue =
-      MEANT_AS_TIMING.test(next) &&
-      (/^\d+$/.test(line) || (isWebVtt && followsBlank));
-    if (MEANT_AS_TIMING.test(line) && (/^\d/.test(line) || !open)) {
-      open = cueAt(line, index + 1);
+      (opensBlock || /^\d+$/.test(start)) &&
+      (next.includes('-->') || MEANT_AS_TIMING.test(next));
+    if (MEANT_AS_TIMING.test(start) || (!open && start.includes('-->'))) {
+      open = cueAt(start, index + 1);
       cues.push(open);
-    } else if (namesCue || (isWebVtt && followsBlank && NOT_A_CUE.test(line))) {
+    } else if (namesCue || (opensBlock && NOT_A_CUE.test(start))) {
       open = undefined;
-    } else if (line) {
-      open?.lines.push(line);
+    } else {
+      open?.lines.push(lines[index]);
     }
   });
 

@@ -39,6 +39,52 @@ test('SRT reads the same however it was saved', () => {
   files.forEach(file => assert.deepEqual(readCaptions(file), CUES));
 });
 
+test("an older encoding is read as its language's, however short the file", () => {
+  for (const [language, encoding, text] of [
+    ['he', 'windows-1255', 'שלום לכולם, תודה שבאתם.'],
+    ['ar', 'windows-1256', 'شكرًا'],
+    ['tr', 'windows-1254', 'Işık'],
+    ['pl', 'windows-1250', 'Proszę usiąść'],
+    ['ru', 'windows-1251', 'Да'],
+    ['ja', 'Shift_JIS', '照明'],
+    ['ko', 'EUC-KR', '조명'],
+    ['zh-Hans', 'GBK', '照明'],
+    ['es', 'windows-1252', '¿Sí?'],
+    ['he', 'utf-16le', 'שלום'],
+  ]) {
+    const file = iconv.encode(
+      `1\n00:00:01,000 --> 00:00:02,000\n${text}`,
+      encoding,
+    );
+    assert.equal(readCaptions(file, language)[0].text, text);
+  }
+});
+
+test('direction marks and local digits around numbers and times hide no cue', () => {
+  const marked = SRT.replace(/^(?=\d)/gm, '\u200f').replace('2\n', '٢\n');
+  assert.deepEqual(read(marked), CUES);
+});
+
+test("a cue's words are kept whole, without markup", () => {
+  const long = 'word '.repeat(300).trim();
+  for (const [typed, text = typed] of [
+    ['It&#39;s &quot;caf&eacute;&quot; &amp;lt; R&D', 'It\'s "café" &lt; R&D'],
+    ['&rlm;OBS!', '\u200fOBS!'],
+    ['<span style="x">One</span><br>two', 'One\ntwo'],
+    ['<ruby>照明<rt>しょうめい</rt></ruby>です', '照明です'],
+    ['2 --> 3'],
+    ['10:30 - 11:00'],
+    ['2027'],
+    [long],
+  ]) {
+    const file = `00:01,000 --> 00:02,000\n${typed}\n\n00:03,000 --> 00:04,000\nEnd`;
+    assert.deepEqual(
+      read(file).map(cue => cue.text),
+      [text, 'End'],
+    );
+  }
+});
+
 test("WebVTT's names, notes, styles and markup are left out", () => {
   const file = `WEBVTT A title
 
@@ -63,6 +109,15 @@ test('a broken file is refused with its line', () => {
   refuses(SRT.replace('03,000 -->', '03,000 ->'), 'caption_time', 7);
   refuses(SRT.replace('01:00:04', '01:00:74'), 'caption_time', 7);
   refuses(SRT.replace('02,500', '00,500'), 'caption_order', 2);
+  for (const timing of [
+    '00:03.000 -> 00:04.000',
+    '00:00:03.000 -- > 00:00:04.000',
+    '-00:03.000 --> 00:04.000',
+    '00:00:03.000',
+  ]) {
+    const file = `WEBVTT\n\n00:01.000 --> 00:02.000\nOne\n\n${timing}\nTwo`;
+    refuses(file, 'caption_time', 6);
+  }
   refuses('Only a transcript.', 'caption_empty');
   refuses('', 'caption_empty');
 });

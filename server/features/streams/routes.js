@@ -173,7 +173,7 @@ export function captionRoutes({streams}) {
       },
       async request => {
         const [seminar, language] = await target(request);
-        const cues = readCaptions(await uploadedFile(request));
+        const cues = readCaptions(await uploadedFile(request), language);
         await captions.replace(seminar, language, cues);
         return records.status(seminar);
       },
