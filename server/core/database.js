@@ -98,6 +98,31 @@ export const lockRows = (trx, table, ids, column = 'version') =>
 export const lockRow = async (trx, table, id, column) =>
   (await lockRows(trx, table, [id], column))[0];
 
+/**
+ * A table of `rows`, whose `columns` map names to `text` or `integer`. It travels as one JSON
+ * value, so that a statement costs as little to build and plan for 500 rows as for one. Texts
+ * must be tidied: PostgreSQL refuses half a surrogate pair here.
+ */
+export function tableOf(db, columns, rows) {
+  const names = Object.keys(columns);
+  const json = JSON.stringify(rows.map(row => names.map(name => row[name])));
+  const fields = names.map(
+    (name, index) =>
+      `cast(value ->> ${index} as ${columns[name]}) as "${name}"`,
+  );
+  const each = isPostgres(db) ? 'jsonb_array_elements' : 'json_each';
+  return sql`(select ${sql.raw(fields.join(', '))} from ${sql.raw(each)}(${json}))`;
+}
+
+/** Starts an insert of `rows` by way of `tableOf`. SQLite needs the `where` before `on conflict`. */
+export const insertRows = (db, table, columns, rows) =>
+  db
+    .insertInto(table)
+    .columns(Object.keys(columns))
+    .expression(
+      sql`select * from ${tableOf(db, columns, rows)} as given where true`,
+    );
+
 /** Gives each row its own text in `column`, in one statement. `values` maps ids to texts. */
 export async function setEach(trx, table, column, values, alsoSet = {}) {
   if (values.size === 0) {

@@ -1,35 +1,58 @@
 // Stores the messages that arrived together in one transaction, so they share one disk sync.
 import {sql} from 'kysely';
-import {lockRows} from '../../core/database.js';
+import {insertRows, lockRows, tableOf} from '../../core/database.js';
 import {columnOf, isBlocked, lastSeqOf} from './sides.js';
 
 const keyOf = ({senderId, clientId}) => `${senderId} ${clientId}`;
 
-async function saveHeads(trx, conversations) {
-  const rows = conversations.map(
-    ({
-      id,
-      lastSeqA,
-      lastSeqB,
-      wordsSeqA,
-      wordsSeqB,
-      assigneeId,
-      lastMessageAt,
-    }) =>
-      sql`(${id}, ${lastSeqA}, ${lastSeqB}, ${wordsSeqA}, ${wordsSeqB}, ${assigneeId}, ${lastMessageAt})`,
+const KEY = {clientId: 'text', senderId: 'text'};
+
+const MESSAGE = {
+  ...KEY,
+  conversationId: 'text',
+  seq: 'integer',
+  id: 'text',
+  side: 'text',
+  senderName: 'text',
+  text: 'text',
+  fileUrl: 'text',
+  cardOf: 'text',
+  isNote: 'integer',
+  extras: 'text',
+  createdAt: 'text',
+};
+
+const HEAD = {
+  id: 'text',
+  lastSeqA: 'integer',
+  lastSeqB: 'integer',
+  wordsSeqA: 'integer',
+  wordsSeqB: 'integer',
+  assigneeId: 'text',
+  lastMessageAt: 'text',
+};
+
+async function storedBefore(trx, drafts) {
+  const {rows} = await sql`
+    select messages.* from ${tableOf(trx, KEY, drafts)} as draft cross join messages
+    where messages."clientId" = draft."clientId" and messages."senderId" = draft."senderId"`.execute(
+    trx,
   );
-  await sql`
-    with head (id, a, b, words_a, words_b, assignee, at) as (values ${sql.join(rows)})
-    update conversations set
-      "lastSeqA" = cast(head.a as integer),
-      "lastSeqB" = cast(head.b as integer),
-      "wordsSeqA" = cast(head.words_a as integer),
-      "wordsSeqB" = cast(head.words_b as integer),
-      "assigneeId" = head.assignee,
-      "lastMessageAt" = head.at,
-      "noticesOwedSince" = coalesce("noticesOwedSince", head.at)
-    from head where conversations.id = head.id`.execute(trx);
+  return rows;
 }
+
+const saveHeads = (trx, conversations) =>
+  sql`
+    update conversations set
+      "lastSeqA" = head."lastSeqA",
+      "lastSeqB" = head."lastSeqB",
+      "wordsSeqA" = head."wordsSeqA",
+      "wordsSeqB" = head."wordsSeqB",
+      "assigneeId" = head."assigneeId",
+      "lastMessageAt" = head."lastMessageAt",
+      "noticesOwedSince" = coalesce("noticesOwedSince", head."lastMessageAt")
+    from ${tableOf(trx, HEAD, conversations)} as head
+    where conversations.id = head.id`.execute(trx);
 
 /**
  * Gives, for each draft, `{seq, claimed}` if it was stored, `{repeated: row}` if it had been
@@ -43,16 +66,7 @@ export async function storeMessages(trx, drafts) {
       row,
     ]),
   );
-  const earlier = await trx
-    .selectFrom('messages')
-    .selectAll()
-    .where(
-      'clientId',
-      'in',
-      drafts.map(draft => draft.clientId),
-    )
-    .where('senderId', 'in', [...new Set(drafts.map(draft => draft.senderId))])
-    .execute();
+  const earlier = await storedBefore(trx, drafts);
   const known = new Map(earlier.map(row => [keyOf(row), row]));
   const rows = [];
   const moved = new Set();
@@ -88,7 +102,7 @@ export async function storeMessages(trx, drafts) {
   });
 
   if (rows.length > 0) {
-    await trx.insertInto('messages').values(rows).execute();
+    await insertRows(trx, 'messages', MESSAGE, rows).execute();
     await saveHeads(trx, [...moved]);
   }
   return outcomes;

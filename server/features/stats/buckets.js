@@ -3,9 +3,19 @@
 // short transactions, and meanwhile only those it has passed are counted as they report.
 import {setTimeout as pause} from 'node:timers/promises';
 import {sql} from 'kysely';
+import {insertRows} from '../../core/database.js';
 import {TALLIED, WHOLE_EVENT, difference} from './tally.js';
 
-const BUCKETS_AT_ONCE = 250;
+const BUCKET = {
+  eventId: 'text',
+  span: 'text',
+  exhibitorId: 'text',
+  slot: 'text',
+  type: 'text',
+  count: 'integer',
+  uniqueUsers: 'integer',
+};
+
 const ROWS_A_STEP = 500;
 
 // Milliseconds. A chat message needs several turns of the event loop, and the write lock.
@@ -40,19 +50,14 @@ const setProgress = (trx, eventId, progress) =>
 async function add(trx, eventId, changes) {
   const sum = column =>
     sql`${sql.ref(`statBuckets.${column}`)} + ${sql.ref(`excluded.${column}`)}`;
-  while (changes.length > 0) {
-    await trx
-      .insertInto('statBuckets')
-      .values(
-        changes.splice(0, BUCKETS_AT_ONCE).map(row => ({eventId, ...row})),
-      )
-      .onConflict(conflict =>
-        conflict
-          .columns(['eventId', 'span', 'exhibitorId', 'slot', 'type'])
-          .doUpdateSet({count: sum('count'), uniqueUsers: sum('uniqueUsers')}),
-      )
-      .execute();
-  }
+  const rows = changes.map(change => ({eventId, ...change}));
+  await insertRows(trx, 'statBuckets', BUCKET, rows)
+    .onConflict(conflict =>
+      conflict
+        .columns(['eventId', 'span', 'exhibitorId', 'slot', 'type'])
+        .doUpdateSet({count: sum('count'), uniqueUsers: sum('uniqueUsers')}),
+    )
+    .execute();
 }
 
 /** Call in the transaction in which the counted rows `before` became `after`. */

@@ -6,17 +6,27 @@ import {
   isReportable,
   reportedEventInput,
 } from '@exhibition/rules/visits';
-import {inBatches, lockRow} from '../../core/database.js';
+import {inBatches, insertRows, lockRow} from '../../core/database.js';
 import {lockBuckets, updateBuckets} from './buckets.js';
 import {TALLIED} from './tally.js';
 
 const isVisit = ({type}) => type === 'stand_visit';
 
+const RAW_EVENT = {
+  eventId: 'text',
+  userId: 'text',
+  type: 'text',
+  id: 'text',
+  exhibitorId: 'text',
+  subjectId: 'text',
+  at: 'text',
+  counted: 'integer',
+  firstIn: 'text',
+};
+
 /** Gives the rows that were new. */
 export const insert = (trx, rows) =>
-  trx
-    .insertInto('analyticsEvents')
-    .values(rows)
+  insertRows(trx, 'analyticsEvents', RAW_EVENT, rows)
     .onConflict(conflict => conflict.doNothing())
     .returning(['id', ...TALLIED])
     .execute();
@@ -95,7 +105,7 @@ export function createRecording(services) {
   async function storeSeen(trx, row) {
     // First, or two transactions that record the same people could wait for each other.
     await lockBuckets(trx, row.eventId);
-    const added = await insert(trx, row);
+    const added = await insert(trx, [row]);
     if (added.length > 0) {
       await updateBuckets(trx, row.eventId, [], added);
     }
