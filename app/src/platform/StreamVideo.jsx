@@ -1,4 +1,4 @@
-import {useImperativeHandle, useMemo, useRef} from 'react';
+import {useImperativeHandle, useLayoutEffect, useMemo, useRef} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import Video from 'react-native-video';
 import {LANGUAGE_NAMES} from '@exhibition/rules/languages';
@@ -44,6 +44,11 @@ export default function StreamVideo({
   useImperativeHandle(ref, () => ({
     showFullScreen: () => video.current.presentFullscreenPlayer(),
   }));
+  // Full screen is a window of its own, which would outlast the player and stay black.
+  useLayoutEffect(() => {
+    const player = video.current;
+    return () => player.dismissFullscreenPlayer();
+  }, []);
 
   return (
     <Video
@@ -54,6 +59,8 @@ export default function StreamVideo({
       accessibilityLabel={label}
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
+      // Otherwise a look at iOS's Control Centre pauses it, and nothing resumes it.
+      playWhenInactive
       selectedTextTrack={textTrack}
       progressUpdateInterval={SECOND}
       onProgress={({currentTime}) => onTime(currentTime)}

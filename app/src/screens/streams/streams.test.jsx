@@ -1,5 +1,8 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {presentFullscreenPlayer} from 'react-native-video';
+import {
+  dismissFullscreenPlayer,
+  presentFullscreenPlayer,
+} from 'react-native-video';
 import {enterAs, openLink, press, see} from '../../../testing/app';
 import {withServer} from '../../../testing/server';
 
@@ -44,6 +47,7 @@ test('a phone follows a stream from waiting to its recording', async () => {
   await choose('Audio', /Deutsch/);
   await choose('Quality', 'Low');
   await playing(/\/live\/low_de\.m3u8$/);
+  dismissFullscreenPlayer.mockClear();
   await press('Full screen');
   expect(presentFullscreenPlayer).toHaveBeenCalled();
 
@@ -51,6 +55,7 @@ test('a phone follows a stream from waiting to its recording', async () => {
   await see('Reconnecting');
   await organiser.must('POST', `${seminar.path}/stop`, {});
   await see('Session ended');
+  expect(dismissFullscreenPlayer).toHaveBeenCalled();
   await press('Watch the recording');
   await playing(/\/recording\/low_de\.m3u8$/);
 
