@@ -32,6 +32,13 @@ test("plural forms are right without the engine's own rules", async () => {
     'many',
     'one',
   ]);
+
+  // Hermes lacks this too, and the polyfill asks for it when a tag names a script.
+  const locale = jest.spyOn(Intl, 'Locale').mockImplementation(() => {
+    throw new TypeError('Intl.Locale is not a constructor');
+  });
+  expect(await formsOf('zh-Hans', [1])).toEqual(['other']);
+  locale.mockRestore();
 });
 
 test('a text that a language lacks is shown in English', async () => {
