@@ -1,22 +1,39 @@
 // Encoders such as OBS: their keys, and the RTMP port.
+import {Refusal} from '@exhibition/rules/errors';
+import {isHost} from '@exhibition/rules/seminars';
 import {SECOND} from '@exhibition/rules/time';
 import {isId} from '../../core/access.js';
 import {sameSecret} from '../../core/secrets.js';
 import {problemOf, streamProblem} from './problems.js';
 
 export function createEncoders(services, parts) {
-  const {db, bus, config, jobs, log, secrets} = services;
+  const {access, db, bus, config, jobs, log, secrets} = services;
   const {records} = parts;
   let isListening = false;
   let isClosed = false;
   let turn = Promise.resolve();
   let lastFailure;
 
-  async function keyOf({id}) {
+  // Each host has their own, so that one who is removed takes no working key along.
+  async function keyOf({id}, userId) {
     const {keyVersion} = await records.get(id);
-    return keyVersion
-      ? secrets.sign('stream key', id, keyVersion).split('.').at(-1)
-      : null;
+    const signed = secrets.sign('stream key', id, keyVersion, userId);
+    return keyVersion ? `${userId}_${signed.split('.').at(-1)}` : null;
+  }
+
+  async function isHostsKey(seminar, key) {
+    const [userId] = key.split('_');
+    if (!sameSecret(key, await keyOf(seminar, userId))) {
+      return false;
+    }
+    try {
+      return isHost(await access.enter({userId}, seminar.eventId), seminar);
+    } catch (error) {
+      if (error instanceof Refusal) {
+        return false;
+      }
+      throw error;
+    }
   }
 
   const withKeys = () =>
@@ -65,8 +82,8 @@ export function createEncoders(services, parts) {
     review,
 
     /** Where an encoder sends to. The address names the seminar, so its hosts hear of a wrong key. */
-    async details(seminar) {
-      const key = await keyOf(seminar);
+    async details(seminar, {userId}) {
+      const key = await keyOf(seminar, userId);
       const host = ['0.0.0.0', '::'].includes(config.mediaPublicIp)
         ? new URL(config.publicUrl).hostname
         : config.mediaPublicIp.replace(/^.*:.*$/, '[$&]');
@@ -74,7 +91,7 @@ export function createEncoders(services, parts) {
       return key && {url, key, portBlocked: Boolean(lastFailure)};
     },
 
-    /** Makes the first key, or replaces it. An encoder with the old one is cut off. */
+    /** Makes the first keys, or replaces every host's. An encoder with an old one is cut off. */
     async renewKey(seminar) {
       await records.set(seminar, {keyVersion: 1}, change => ({
         keyVersion: change('streams.keyVersion', '+', 1),
@@ -95,8 +112,7 @@ export function createEncoders(services, parts) {
       if (!seminar) {
         throw streamProblem('key');
       }
-      const isAllowed = async () =>
-        sameSecret(String(key).trim(), await keyOf(seminar));
+      const isAllowed = now => isHostsKey(now, String(key).trim());
       try {
         const sender = {seminar, track: 'main', source: 'rtmp', isAllowed};
         return await parts.senders.begin(sender);

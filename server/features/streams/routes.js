@@ -49,14 +49,14 @@ export function streamRoutes(services) {
   const hosted = ({caller, params}) =>
     streams.hostedBy(caller, params.seminarId);
 
-  async function studioOf(seminar) {
+  async function studioOf(seminar, {caller}) {
     const {sender, interpreting, problem} = await records.get(seminar.id);
     return {
       viewers: await services.seminars.viewerCount(seminar),
       source: sender?.source ?? null,
       interpreting,
       problem,
-      encoder: await encoders.details(seminar),
+      encoder: await encoders.details(seminar, caller),
     };
   }
 
@@ -74,7 +74,7 @@ export function streamRoutes(services) {
         summary: 'As a host, see who is sending and watching',
         reply: studio,
       },
-      async request => studioOf(await hosted(request)),
+      async request => studioOf(await hosted(request), request),
     ),
     route(
       `POST ${SEMINAR}/stream-key`,
@@ -86,7 +86,7 @@ export function streamRoutes(services) {
       async request => {
         const seminar = await hosted(request);
         await encoders.renewKey(seminar);
-        return studioOf(seminar);
+        return studioOf(seminar, request);
       },
     ),
     route(

@@ -5,6 +5,7 @@ import {after, test} from 'node:test';
 import fc from 'fast-check';
 import amf from 'node-media-server/src/protocol/amf.js';
 import Rtmp from 'node-media-server/src/protocol/rtmp.js';
+import {SECOND} from '@exhibition/rules/time';
 import {addSeminar, liveSeminar} from '../../testing/seminars.js';
 import {startTestServer} from '../../testing/server.js';
 import {createShow} from '../../testing/show.js';
@@ -163,6 +164,37 @@ test('only hosts see the key, and a new one cuts off the old', async () => {
   const encoder = await sendTalk(await newKey(seminar), 3);
   await newKey(seminar);
   assert.match(await encoder.closed, /key is wrong/);
+});
+
+test('a host who is removed or revoked is cut off, and the others keep their keys', async () => {
+  const [removed, revoked] = [
+    await show.join('visitor'),
+    await show.join('visitor'),
+  ];
+  const seminar = await liveSeminar(server, show, {
+    hostIds: [removed.id, revoked.id],
+  });
+  const own = await newKey(seminar);
+  for (const [host, ...removal] of [
+    [removed, 'PATCH', seminar.path, {hostIds: [revoked.id]}],
+    [revoked, 'DELETE', `${show.path}/invitations/${revoked.invitationId}`],
+  ]) {
+    const details = (await host.must('GET', `${seminar.path}/studio`)).encoder;
+    const encoder = await sendTalk(details, 0);
+    await organiser.must(...removal);
+    server.advance(SECOND);
+    await server.runJobs();
+    assert.match(await encoder.closed, /key is wrong/);
+    await until(async () => !(await studioOf(seminar)).source);
+    for (const key of [
+      details.key,
+      details.key.replace(host.id, organiser.id),
+    ]) {
+      const again = await publish({...details, key});
+      assert.match(await again.closed, /key is wrong/);
+    }
+  }
+  (await sendTalk(own, 0)).socket.destroy();
 });
 
 test('garbage on the port harms no stream', async () => {
