@@ -5,6 +5,9 @@ import {streamProblem} from './problems.js';
 
 export const boothRoom = seminarId => `booth:${seminarId}`;
 
+// AAC allows 768 bytes a channel. Thousands of frames may wait for the speaker's next segment.
+const LARGEST_FRAME = 2 * 768;
+
 // The bus carries JSON only.
 const toText = bytes => Buffer.from(bytes).toString('base64');
 const fromText = text => Buffer.from(text, 'base64');
@@ -40,7 +43,7 @@ export function createBooths({bus, realtime}, onVoice) {
     /** Each message names its format, since the speaker's take may begin at any time. */
     relayVoice(sender, bytes) {
       const frames = unpackFrames(bytes);
-      if (!frames) {
+      if (!frames?.every(({data}) => data.length <= LARGEST_FRAME)) {
         throw streamProblem('broken');
       }
       const config = frames.find(frame => frame.kind === 'config');

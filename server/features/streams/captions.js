@@ -37,16 +37,18 @@ export function createCaptions({db, caches}, {timelines, records}) {
     /** Shows `text` from the next segment on, for as long as it takes to read. */
     async addLive(seminar, language, text) {
       const {ends} = await timelines.get(seminar.id);
-      const last = (await of(seminar.id, language)).at(-1);
-      const startMs = Math.max(
-        Math.ceil(ends * SECOND),
-        (last?.startMs ?? -1) + 1,
-      );
+      const cues = await of(seminar.id, language);
+      const taken = new Set(cues.map(cue => cue.startMs));
+      let startMs = Math.ceil(ends * SECOND);
+      // Lines typed during one segment keep their order.
+      while (taken.has(startMs)) {
+        startMs += 1;
+      }
       const showing = countCharacters(text) * READING_TIME;
       const endMs = startMs + Math.max(showing, SHORTEST_SHOWING);
       await insert(db, seminar, language, [{startMs, endMs, text}]);
       byLanguage.invalidate([`${seminar.id} ${language}`]);
-      if (!last) {
+      if (cues.length === 0) {
         records.changed(seminar);
       }
     },

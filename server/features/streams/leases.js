@@ -56,6 +56,8 @@ export function createLeases({db, clock}) {
             'in',
             lapsed.map(lease => lease.holder),
           )
+          // Its node may have renewed it meanwhile.
+          .where('expiresAt', '<=', clock.iso())
           .execute();
       }
       return lapsed;

@@ -10,7 +10,7 @@ import {createStore} from './store.js';
 import {createTimelines} from './timeline.js';
 
 export function createStreams(services) {
-  const {bus, jobs, realtime} = services;
+  const {access, bus, db, jobs, realtime} = services;
   const parts = {
     store: createStore(services),
     timelines: createTimelines(services),
@@ -24,8 +24,16 @@ export function createStreams(services) {
   });
   const {store, records, captions, encoders, senders} = parts;
 
+  // A recording cannot be made again, so no cache decides this. The event must be there, or a
+  // start with the wrong database would take every recording for a leftover.
   async function removeIfDeleted({eventId, id}) {
-    if (!(await services.seminars.find(eventId, id))) {
+    const event = await db
+      .selectFrom('events')
+      .leftJoin('seminars', join => join.on('seminars.id', '=', id))
+      .select('seminars.id as seminarId')
+      .where('events.id', '=', eventId)
+      .executeTakeFirst();
+    if (event && !event.seminarId) {
       await store.remove({eventId, id});
     }
   }
@@ -42,6 +50,13 @@ export function createStreams(services) {
     review(async () => {
       await removeIfDeleted({eventId, id});
       await records.tellViewersHere({eventId, id});
+    }),
+  );
+  bus.subscribe('event:changed', ({eventId}) =>
+    jobs.inBackground('streams.removeEvent', async () => {
+      if (!(await access.event(eventId))) {
+        await store.removeEvent(eventId);
+      }
     }),
   );
   jobs.every('streams.sweep', HOUR, async () => {

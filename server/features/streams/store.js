@@ -8,6 +8,9 @@ import {streamProblem} from './problems.js';
 
 const namesIn = folder => fs.readdir(folder).catch(() => []);
 
+const removeAll = folder =>
+  fs.rm(folder, {recursive: true, force: true, maxRetries: 3});
+
 export function createStore(services) {
   const root = path.join(services.config.dataDir, 'streams');
   const disk = createDisk(services);
@@ -38,8 +41,9 @@ export function createStore(services) {
         throw error.code === 'storage_full' ? streamProblem('storage') : error;
       }),
 
-    remove: seminar =>
-      fs.rm(folderOf(seminar), {recursive: true, force: true, maxRetries: 3}),
+    remove: seminar => removeAll(folderOf(seminar)),
+
+    removeEvent: eventId => removeAll(path.join(root, eventId)),
 
     /** `{eventId, id}` of every seminar that has a folder. */
     async seminars() {

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
 import {after, test} from 'node:test';
 import {BufferSource, EncodedPacketSink, Input, MP4} from 'mediabunny';
-import {SECOND} from '@exhibition/rules/time';
+import {HOUR, SECOND} from '@exhibition/rules/time';
 import {addSeminar, liveSeminar} from '../../testing/seminars.js';
 import {startTestServer} from '../../testing/server.js';
 import {createShow} from '../../testing/show.js';
@@ -172,6 +173,8 @@ test('bad frames name their cause, and what was recorded is kept', async t => {
   assert.equal(await refusalOf([tenBit]), 'codec');
   const deltas = (await talkFrames(0, 25)).filter(({kind}) => kind === 'delta');
   assert.equal(await refusalOf(deltas), 'keyframes');
+  const timeless = (await talkFrames(0, 1)).map(one => ({...one, time: 1e18}));
+  assert.equal(await refusalOf(timeless), 'broken');
   assert.equal(Math.round(total(durationsIn(await live.text('high.m3u8')))), 5);
 });
 
@@ -202,6 +205,8 @@ test("an interpreter's track keeps in step, with the speaker where it has gaps",
   const data = Buffer.from('interpreted');
   await voice.send(Array(80).fill({track: 'audio', kind: 'key', data}));
   await host.talk(9);
+  const huge = {track: 'audio', kind: 'key', data: Buffer.alloc(2000)};
+  assert.equal(problemIn(await voice.send([huge])), 'broken');
   const recording = await end(seminar);
 
   assert.deepEqual((await statusOf(seminar)).audio, ['en', 'de']);
@@ -235,6 +240,22 @@ test('typed captions reach the next segment as text, and stay in the recording',
   const files = filesIn(await recording.text('captions-en.m3u8'));
   assert.equal(files.length, 1);
   assert.ok((await recording.text(files[0])).includes(cue));
+});
+
+test('typed captions show at once and in order, also after a file that runs further', async t => {
+  const {seminar, host, live} = await onAir(t);
+  const path = `${seminar.path}/captions`;
+  const prepared = captionUpload('00:40:00,000 --> 00:40:02,000\nThank you');
+  await organiser.must('PUT', `${path}/en`, prepared);
+  await host.talk(5);
+  for (const text of ['One', 'Two']) {
+    await organiser.must('POST', path, {language: 'en', text});
+  }
+  await host.talk(4);
+  assert.match(
+    await live.text('captions-en.2.vtt'),
+    /00:00:04.000 .*\nOne\n\n00:00:04.001 .*\nTwo\n\n$/,
+  );
 });
 
 test('a caption file replaces its language, and a broken one changes nothing', async () => {
@@ -343,4 +364,23 @@ test('deleting a seminar deletes its files', async t => {
   await organiser.must('DELETE', seminar.path);
   await server.runJobs();
   assert.ok(!(await fs.readdir(folder)).includes(seminar.id));
+});
+
+test('files go with their event, and stay if this database never knew it', async () => {
+  const root = `${server.services.config.dataDir}/streams`;
+  const other = await createShow(server, {}, organiser);
+  const seminar = await liveSeminar(server, other);
+  await server.services.streams.addSampleRecording(seminar);
+  const unknown = randomUUID();
+  for (const eventId of [unknown, other.id]) {
+    await fs.mkdir(`${root}/${eventId}/${randomUUID()}`, {recursive: true});
+  }
+  server.advance(HOUR);
+  await server.runJobs();
+  assert.equal((await fs.readdir(`${root}/${unknown}`)).length, 1);
+  assert.deepEqual(await fs.readdir(`${root}/${other.id}`), [seminar.id]);
+
+  await server.services.events.remove(other.id);
+  await server.runJobs();
+  assert.ok(!(await fs.readdir(root)).includes(other.id));
 });

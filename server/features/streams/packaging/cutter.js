@@ -9,6 +9,8 @@ const SAME_MOMENT = 0.002;
 const SOUND_SLACK = 0.05;
 const WAIT_FOR_SOUND = 2;
 const LAST_FRAME = 0.04;
+// Far beyond this, adding half a second changes no number, and cutting would never end.
+const LATEST_TIME = 1e11;
 
 const MOST_HELD = 128 * MB;
 const MOST_FRAMES = 3000;
@@ -93,7 +95,7 @@ export function createCutter(videoTracks) {
       if (frame.track !== 'audio' && span > KEYFRAME_LIMIT + WAIT_FOR_SOUND) {
         throw streamProblem('keyframes');
       }
-      if (frames.length >= MOST_FRAMES) {
+      if (frames.length >= MOST_FRAMES || Math.abs(frame.time) > LATEST_TIME) {
         throw streamProblem('broken');
       }
       weight += frame.data.length;
