@@ -38,6 +38,8 @@ export function createRinging(services, {changeIfOpen}) {
       id: randomUUID(),
       by: {eventId, userId, exhibitorId, name},
       calleeIds,
+      // Those who decline leave `calleeIds`, and may still answer after all.
+      rungIds: calleeIds,
       until: clock.iso(RING_TIME),
     };
     await change.setRoom({ring});
@@ -89,7 +91,7 @@ export function createRinging(services, {changeIfOpen}) {
 
     async arrive(change, caller, calleeIds) {
       const {room, seats} = change;
-      if (room.ring?.calleeIds.includes(caller.userId)) {
+      if (room.ring?.rungIds.includes(caller.userId)) {
         await stop(change);
         return;
       }

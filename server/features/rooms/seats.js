@@ -3,6 +3,8 @@ import {randomUUID} from 'node:crypto';
 import {Refusal, invalidField} from '@exhibition/rules/errors';
 import {ROOM_LIMITS, roomNameOf} from '@exhibition/rules/rooms';
 import {SECOND} from '@exhibition/rules/time';
+import {socketsIn} from '../../core/crowds.js';
+import {lockRows} from '../../core/database.js';
 import {found} from '../../core/replies.js';
 import {linksOf, seatOf, seatsOf} from './rows.js';
 import {iceServersFor} from './turn.js';
@@ -11,7 +13,7 @@ const HELD_FOR = 60 * SECOND;
 const RENEWED_EVERY = 15 * SECOND;
 
 export function createSeats(services, parts) {
-  const {db, clock, secrets, jobs} = services;
+  const {db, bus, clock, secrets, jobs, realtime} = services;
   const {changeRoom, changeIfOpen, describe, load, ringing, roster} = parts;
   // This node's sockets that have entered a room, with the names of those rooms.
   const entered = new Map();
@@ -82,15 +84,53 @@ export function createSeats(services, parts) {
 
   // A node vouches for its own sockets, so the seats of a node that has died lapse too.
   async function renew() {
-    if (entered.size > 0) {
-      await db
-        .updateTable('roomSeats')
-        .set({expiresAt: clock.iso(HELD_FOR)})
-        .where('socketId', 'in', [...entered.keys()])
-        .execute();
+    const socketIds = [...entered.keys()];
+    const roomNames = new Set([...entered.values()].flatMap(own => [...own]));
+    if (socketIds.length > 0) {
+      await db.transaction().execute(async trx => {
+        // Rooms first, or this and a change to several seats could wait for each other.
+        await lockRows(trx, 'rooms', [...roomNames]);
+        await trx
+          .updateTable('roomSeats')
+          .set({expiresAt: clock.iso(HELD_FOR)})
+          .where('socketId', 'in', socketIds)
+          .execute();
+      });
     }
   }
   jobs.every('rooms.renew', RENEWED_EVERY, renew, {onEveryNode: true});
+
+  const free = (roomName, socket, reason) =>
+    changeIfOpen(roomName, change =>
+      unseat(
+        change,
+        change.seats.filter(({socketId}) => socketId === socket.id),
+        reason,
+      ),
+    );
+
+  async function leaveIfBlocked(socket) {
+    for (const roomName of entered.get(socket.id) ?? []) {
+      const refusal = await describe(socket.data.caller, roomName).then(
+        () => undefined,
+        error => error.code,
+      );
+      if (refusal === 'blocked') {
+        await free(roomName, socket, 'blocked');
+      }
+    }
+  }
+
+  // A block or a removed contact also ends a call that is under way.
+  bus.subscribe('chat:parted', ({rooms}) =>
+    rooms
+      .flatMap(room => socketsIn(realtime.io, room))
+      .filter(id => entered.has(id))
+      .map(id => realtime.io.sockets.sockets.get(id))
+      .forEach(socket =>
+        jobs.inBackground('rooms.parted', () => leaveIfBlocked(socket)),
+      ),
+  );
 
   return {
     unseat,
@@ -150,13 +190,7 @@ export function createSeats(services, parts) {
       };
     },
 
-    leave: ({socket, payload}) =>
-      changeIfOpen(payload.roomName, change =>
-        unseat(
-          change,
-          change.seats.filter(({socketId}) => socketId === socket.id),
-        ),
-      ),
+    leave: ({socket, payload}) => free(payload.roomName, socket),
 
     mute: ({socket, payload: {roomName, muted}}) =>
       changeRoom(roomName, ({seats, setSeat}) =>

@@ -148,6 +148,27 @@ test('only its own people enter the room of a chat, a meeting or an unpublished 
   }
 });
 
+test('a block ends the call in that chat, and puts the person out of the stand room', async t => {
+  const {show, id, path, visitor, staff, colleague} = await standChat(
+    t,
+    server,
+  );
+  const stand = {exhibitorId: staff.exhibitorId};
+  const enter = (person, owner) =>
+    enterRoom(show, person, owner, person.socket);
+  const host = await enter(colleague, stand);
+  const inStand = await enter(visitor, stand);
+  const inChat = await enter(staff, {conversationId: id});
+
+  await staff.must('PUT', `${path}/block`, {});
+  for (const {socket, ask} of [inStand, inChat]) {
+    assert.equal((await socket.next('room:ended')).reason, 'blocked');
+    assert.equal((await ask('mute', {muted: false})).error, 'not_found');
+  }
+  await server.runJobs();
+  await host.must('mute', {muted: false});
+});
+
 test('a breakout keeps to its size under parallel moves, and only hosts run it', async t => {
   const {show, staff, enter} = await standRoom(t);
   const host = await enter(staff);
@@ -246,6 +267,13 @@ test('a call rings the team, and is missed only if nobody answers', async t => {
   await decline(colleague);
   assert.equal(await missed(), 2);
   await declined.must('leave');
+
+  const patient = await enter(visitor);
+  await decline(staff);
+  const late = await enter(staff);
+  assert.equal(late.roster.isRinging, false);
+  await Promise.all([patient.must('leave'), late.must('leave')]);
+  assert.equal(await missed(), 2);
 
   await enter(staff);
   await visitor.socket.next('room:ring');

@@ -9,6 +9,7 @@ import {socket} from '../socket';
 const RETRY_PAUSE = 3 * SECOND;
 
 const ENDINGS = {
+  blocked: 'blocked',
   elsewhere: 'elsewhere',
   over: 'event_not_live',
   revoked: 'no_active_invitation',
