@@ -51,6 +51,16 @@ export async function up(db) {
     .execute();
   await index(db, 'agendaItems', 'seminarId').execute();
 
+  // What a calendar needs to cancel a deleted seminar, for each person who had saved it.
+  await db.schema
+    .createTable('agendaCancellations')
+    .addColumn('userId', 'text', ownedBy('users'))
+    .addColumn('eventId', 'text', ownedBy('events'))
+    .addColumn('seminarId', 'text', required)
+    .addColumn('seminar', 'text', required)
+    .addPrimaryKeyConstraint('agendaCancellations_key', ['userId', 'seminarId'])
+    .execute();
+
   await db.schema
     .createTable('questions')
     .addColumn('id', 'text', primary)

@@ -1,4 +1,5 @@
 // What seminars hold of a person, for "Download my data" and "Delete my content".
+import {lockRows} from '../../core/database.js';
 import {changing} from './questions.js';
 
 export function createPersonalData({db, realtime}, feed) {
@@ -37,6 +38,15 @@ export function createPersonalData({db, realtime}, feed) {
 
     async eraseFor(trx, userId) {
       const erase = table => own(trx.deleteFrom(table), userId, table);
+      const idsIn = (table, column) =>
+        own(trx.selectFrom(table), userId, table).select(`${column} as id`);
+      const votedFor = idsIn('questionVotes', 'questionId');
+      // At once, or two people who voted for each other's questions could wait for each other.
+      await lockRows(
+        trx,
+        'questions',
+        votedFor.union(idsIn('questions', 'id')),
+      );
       const asked = await erase('questions')
         .returning(['id', 'seminarId'])
         .execute();
@@ -49,6 +59,11 @@ export function createPersonalData({db, realtime}, feed) {
         .execute();
       const saved = await savedBy(trx, userId);
       await erase('agendaItems').execute();
+      await erase('agendaCancellations').execute();
+      // Only those who had saved a seminar get these.
+      await erase('notices')
+        .where('kind', 'in', ['seminars_moved', 'seminars_cancelled'])
+        .execute();
       return () => {
         asked.forEach(question => feed.announce('changed', question));
         voted.forEach(question => feed.announce('voted', question));

@@ -10,6 +10,7 @@ import {
 } from '@exhibition/rules/seminars';
 import {lockRow} from '../../core/database.js';
 import {found, requireVersion} from '../../core/replies.js';
+import {cancelInAgendas} from './agenda.js';
 import {addToAgendas, saveCrew, seminarsBy, toRow} from './rows.js';
 
 const NO_CREW = {hostIds: [], interpreters: []};
@@ -164,6 +165,10 @@ export function createPlanning(services, schedule) {
           throw invalidField(moved, 'seminar_ended');
         }
         await requireSound(trx, before, seminar);
+        // Ended is final, so a mistyped date could never be put right.
+        if (moved && stateOf(seminar, clock.now()) === 'ended') {
+          throw invalidField('endsAt', 'slot_past');
+        }
         await trx
           .updateTable('seminars')
           .set({
@@ -186,10 +191,11 @@ export function createPlanning(services, schedule) {
     remove: (caller, id) =>
       commit(caller, id, async trx => {
         const seminar = await lockSeminar(trx, caller, id);
-        const announcements =
-          stateOf(seminar, clock.now()) === 'ended'
-            ? []
-            : [await tell(trx, caller, seminar, 'cancelled')];
+        const announcements = [];
+        if (stateOf(seminar, clock.now()) !== 'ended') {
+          announcements.push(await tell(trx, caller, seminar, 'cancelled'));
+          await cancelInAgendas(trx, seminar, clock.iso());
+        }
         await trx.deleteFrom('seminars').where('id', '=', id).execute();
         return announcements;
       }),

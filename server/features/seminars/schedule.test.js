@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {HOUR, MINUTE, toIso, toMillis} from '@exhibition/rules/time';
+import {entriesIn} from '../../testing/meetings.js';
 import {addSeminar, liveSeminar} from '../../testing/seminars.js';
 import {startTestServer} from '../../testing/server.js';
 import {createShow} from '../../testing/show.js';
@@ -71,13 +72,15 @@ test('an unpublished stand is named to no visitor', async () => {
 test('bad input names its field and changes nothing', async () => {
   const elsewhere = await createShow(server, {}, organiser);
   const outsider = await elsewhere.openStand('Outside');
-  const {path, startsAt, version} = await add();
+  const seminar = await add();
+  const {path, startsAt, version} = seminar;
   const interpreters = (...languages) => ({
     interpreters: languages.map(language => ({userId: staff.id, language})),
   });
   for (const [change, problem] of [
     [{title: ' '}, 'title required'],
     [{endsAt: startsAt}, 'endsAt before_start'],
+    [later(seminar, -2 * HOUR), 'endsAt slot_past'],
     [{hostIds: [outsider.id]}, 'hostIds seminar_not_invited'],
     [{exhibitorId: outsider.exhibitorId}, 'exhibitorId not_allowed'],
     [interpreters('en'), 'interpreters seminar_language_twice'],
@@ -198,6 +201,28 @@ test('the calendar file holds saved seminars, and follows a move', async () => {
 
   const missing = await visitor.refusal('PUT', `${all}/${randomUUID()}/saved`);
   assert.equal(missing.error, 'not_found');
+});
+
+test('the calendar file cancels a deleted seminar, until its saver deletes their content', async () => {
+  const reader = await show.join('visitor', {locale: 'de'});
+  const coming = await add({translations: {de: {title: 'Licht'}}});
+  const past = await add({minutes: -120});
+  for (const {path} of [coming, past]) {
+    await reader.must('PUT', `${path}/saved`);
+    await organiser.must('DELETE', path);
+  }
+  const entriesOf = async person =>
+    entriesIn((await person.call('GET', `${show.path}/agenda.ics`)).bytes).map(
+      ({uid, sequence, status, summary}) => [uid, sequence, status, summary],
+    );
+  assert.deepEqual(await entriesOf(reader), [
+    [coming.id, '2', 'CANCELLED', 'Licht'],
+  ]);
+  assert.ok((await entriesOf(visitor)).every(([uid]) => uid !== coming.id));
+
+  await reader.must('DELETE', '/me/content');
+  assert.deepEqual(await entriesOf(reader), []);
+  assert.deepEqual(await noticesOf(reader, coming), []);
 });
 
 test('hosting a seminar rules a meeting out, and having saved one does not', async () => {
