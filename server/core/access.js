@@ -1,10 +1,12 @@
 // Who may do what. Every route and socket event names one of these policies.
 import {Refusal} from '@exhibition/rules/errors';
 import {admits, isLive, opensAt} from '@exhibition/rules/events';
+import {lockRow} from './database.js';
+import {found} from './replies.js';
 
 const anyone = () => true;
 
-export const POLICIES = {
+const POLICIES = {
   public: {who: 'anyone', anonymous: true, allows: anyone},
   passwordPending: {
     who: 'anyone signed in, even before the first password change',
@@ -65,6 +67,13 @@ export const eventFromRow = row => ({
   hallLayout: JSON.parse(row.hallLayout),
   languages: JSON.parse(row.languages),
 });
+
+/**
+ * Every change to an event's times, invitations, floor plan or meetings holds this lock, so none
+ * of them can pass another.
+ */
+export const lockEvent = async (trx, eventId) =>
+  eventFromRow(found(await lockRow(trx, 'events', eventId)));
 
 const invitationKey = (eventId, userId) => `${eventId} ${userId}`;
 

@@ -29,6 +29,8 @@ export function found(row) {
   return row;
 }
 
+export const foundIn = (rows, id) => found(rows.find(row => row.id === id));
+
 /** Refuses a write that was made from an older `version` of `row`. Sending none is allowed. */
 export function requireVersion(row, version) {
   if (version !== undefined && version !== row.version) {

@@ -6,7 +6,7 @@ import {ROLES} from '@exhibition/rules/invitations';
 import {emitInSlices} from '../../core/crowds.js';
 import {lockRow} from '../../core/database.js';
 import {rooms} from '../../core/realtime.js';
-import {found, requireVersion} from '../../core/replies.js';
+import {found, foundIn, requireVersion} from '../../core/replies.js';
 
 const fromRow = ({eventId, translations, ...row}) => ({
   ...row,
@@ -29,9 +29,6 @@ async function allOf(trx, eventId) {
     .execute();
   return rows.map(fromRow);
 }
-
-const pick = (announcements, id) =>
-  found(announcements.find(one => one.id === id));
 
 export function createAnnouncements({db, clock, bus, caches, jobs, realtime}) {
   const lists = caches.create('announcements', eventId => allOf(db, eventId));
@@ -102,7 +99,7 @@ export function createAnnouncements({db, clock, bus, caches, jobs, realtime}) {
 
     update: (caller, id, {version, ...changes}) =>
       change(caller, 'announcement:update', async (trx, announcements) => {
-        const before = pick(announcements, id);
+        const before = foundIn(announcements, id);
         requireVersion(before, version);
         const after = {...before, ...changes, version: before.version + 1};
         await trx
@@ -115,7 +112,7 @@ export function createAnnouncements({db, clock, bus, caches, jobs, realtime}) {
 
     remove: (caller, id) =>
       change(caller, 'announcement:removed', async (trx, announcements) => {
-        const {audience} = pick(announcements, id);
+        const {audience} = foundIn(announcements, id);
         await trx.deleteFrom('announcements').where('id', '=', id).execute();
         return {id, audience};
       }),

@@ -128,7 +128,6 @@ function steps(
   return {
     trx,
     between,
-    staffIds,
     openRequests,
     notify,
     byId: id => swaps.where('id', '=', id).executeTakeFirst(),

@@ -1,10 +1,11 @@
 import {invalidField} from '@exhibition/rules/errors';
 import {MINUTE} from '@exhibition/rules/time';
+import {lockEvent} from '../../core/access.js';
 import {inBatches, setEach} from '../../core/database.js';
 import {sameSecret, typeableHash, typeableSecret} from '../../core/secrets.js';
 import {invitationLetter} from './invitationLetter.js';
 import {awaitsCredentials, hasUnusedCredentials} from './invitationList.js';
-import {eventsRunBy, lockEvent} from './rows.js';
+import {eventsRunBy} from './rows.js';
 
 export function createCredentials(services) {
   const {config, db, clock, access, sessions, mail, limits} = services;

@@ -1,7 +1,6 @@
 import {searchTerms} from '@exhibition/rules/text';
 import {contains} from '../../core/database.js';
-
-const PAGE = 50;
+import {PAGE_SIZE} from '../../core/pages.js';
 
 export function createInvitationList({db}) {
   const withMailState = query =>
@@ -29,14 +28,14 @@ export function createInvitationList({db}) {
       const rows = await withMailState(matching(eventId, filters))
         .where('email', '>', cursor)
         .orderBy('email')
-        .limit(PAGE + 1)
+        .limit(PAGE_SIZE + 1)
         .execute();
       const {total} = await matching(eventId, filters)
         .select(eb => eb.fn.countAll().as('total'))
         .executeTakeFirst();
       return {
-        items: rows.slice(0, PAGE),
-        next: rows[PAGE] && rows[PAGE - 1].email,
+        items: rows.slice(0, PAGE_SIZE),
+        next: rows[PAGE_SIZE] && rows[PAGE_SIZE - 1].email,
         total,
       };
     },

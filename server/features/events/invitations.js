@@ -1,5 +1,6 @@
 import {Refusal, invalidField} from '@exhibition/rules/errors';
 import {nameKey} from '@exhibition/rules/text';
+import {lockEvent} from '../../core/access.js';
 import {inBatches} from '../../core/database.js';
 import {found, requireVersion} from '../../core/replies.js';
 import {createInvitationList} from './invitationList.js';
@@ -7,7 +8,6 @@ import {planInvitation} from './invitationPlan.js';
 import {
   eventsRunBy,
   invitationDetails,
-  lockEvent,
   newInvitation,
   organisers,
   saveEvent,

@@ -1,19 +1,12 @@
 // How events and invitations are stored.
 import {randomUUID} from 'node:crypto';
 import {foldForSearch} from '@exhibition/rules/text';
-import {eventFromRow} from '../../core/access.js';
-import {lockRow} from '../../core/database.js';
-import {found} from '../../core/replies.js';
 
 export const toEventRow = event => ({
   ...event,
   hallLayout: JSON.stringify(event.hallLayout),
   languages: JSON.stringify([...new Set(event.languages)]),
 });
-
-/** Every change to an event's invitations or floor plan holds this lock. */
-export const lockEvent = async (trx, eventId) =>
-  eventFromRow(found(await lockRow(trx, 'events', eventId)));
 
 export const saveEvent = (trx, {id, ...event}) =>
   trx

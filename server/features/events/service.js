@@ -7,19 +7,13 @@ import {
   statusAt,
 } from '@exhibition/rules/events';
 import {DEFAULT_LANGUAGE} from '@exhibition/rules/languages';
-import {eventFromRow} from '../../core/access.js';
+import {eventFromRow, lockEvent} from '../../core/access.js';
 import {inBatches} from '../../core/database.js';
 import {requireVersion} from '../../core/replies.js';
 import {createCredentials} from './credentials.js';
 import {createInvitations} from './invitations.js';
 import {readerOf} from './invitationLetter.js';
-import {
-  lockEvent,
-  newInvitation,
-  organisers,
-  saveEvent,
-  toEventRow,
-} from './rows.js';
+import {newInvitation, organisers, saveEvent, toEventRow} from './rows.js';
 
 function requireSchedule(event) {
   const fields = scheduleProblems(event);

@@ -10,10 +10,11 @@ import {
 } from '@exhibition/rules/meetings';
 import {isClear, isOnDuty, toSpan} from '@exhibition/rules/slots';
 import {toIso} from '@exhibition/rules/time';
+import {lockEvent} from '../../core/access.js';
 import {lockRow} from '../../core/database.js';
 import {found, requireVersion} from '../../core/replies.js';
 import {busyTimes, slotsFor, teamOf} from './diary.js';
-import {NO_PROPOSAL, lockMeetingsOf, meetingOf, proposal} from './rows.js';
+import {NO_PROPOSAL, meetingOf, proposal} from './rows.js';
 
 const ALTERNATIVES = 3;
 
@@ -57,7 +58,7 @@ export function createBooking(services, changes) {
   async function underLock(eventId, work) {
     const announce = await db
       .transaction()
-      .execute(async trx => work(trx, await lockMeetingsOf(trx, eventId)));
+      .execute(async trx => work(trx, await lockEvent(trx, eventId)));
     return announce();
   }
 

@@ -1,15 +1,6 @@
 // How meetings are stored. `startsAt` and `endsAt` hold the time last booked, and outlive the
 // booking so that calendars can be told which entry has gone.
-import {eventFromRow} from '../../core/access.js';
-import {lockRow} from '../../core/database.js';
 import {found} from '../../core/replies.js';
-
-/**
- * Every change to a meeting holds this lock, as do changes to the event's times and
- * invitations, so none of them can pass another.
- */
-export const lockMeetingsOf = async (trx, eventId) =>
-  eventFromRow(found(await lockRow(trx, 'events', eventId)));
 
 const withPeople = trx =>
   trx

@@ -1,13 +1,8 @@
 // What happens to meetings when an event is shortened, or someone leaves it.
 import {liesWithin, openSlots} from '@exhibition/rules/meetings';
 import {HOUR} from '@exhibition/rules/time';
-import {
-  NO_PROPOSAL,
-  findMeetings,
-  lockMeetingsOf,
-  proposal,
-  stillAhead,
-} from './rows.js';
+import {lockEvent} from '../../core/access.js';
+import {NO_PROPOSAL, findMeetings, proposal, stillAhead} from './rows.js';
 
 const cancelledBy = endedBy => ({
   change: 'cancelled',
@@ -82,7 +77,7 @@ export function createUpkeep(services, changes) {
 
   async function releaseLeavers(eventId) {
     const announcements = await db.transaction().execute(async trx => {
-      const event = await lockMeetingsOf(trx, eventId);
+      const event = await lockEvent(trx, eventId);
       const saved = [];
       for (const meeting of await ahead(trx, eventId, visitorHasLeft)) {
         saved.push(

@@ -3,7 +3,7 @@ import {invalidField} from '@exhibition/rules/errors';
 import {STAND_LIMITS} from '@exhibition/rules/stands';
 import {nameKey} from '@exhibition/rules/text';
 import {lockRow} from '../../core/database.js';
-import {found, requireVersion} from '../../core/replies.js';
+import {found, foundIn, requireVersion} from '../../core/replies.js';
 import {categoriesOf, fromRow, nextPosition, toRow} from './rows.js';
 
 function requireFreeName(categories, {id, name}) {
@@ -15,9 +15,6 @@ function requireFreeName(categories, {id, name}) {
     throw invalidField('name', 'taken');
   }
 }
-
-const pick = (categories, id) =>
-  found(categories.find(category => category.id === id));
 
 export function createCategories({db, bus}) {
   async function withCategories({eventId}, work) {
@@ -53,7 +50,7 @@ export function createCategories({db, bus}) {
 
     update: (caller, id, {version, ...changes}) =>
       withCategories(caller, async (trx, categories) => {
-        const category = pick(categories, id);
+        const category = foundIn(categories, id);
         requireVersion(category, version);
         const row = toRow({
           ...category,
@@ -73,7 +70,7 @@ export function createCategories({db, bus}) {
       withCategories(caller, (trx, categories) =>
         trx
           .deleteFrom('categories')
-          .where('id', '=', pick(categories, id).id)
+          .where('id', '=', foundIn(categories, id).id)
           .execute(),
       ),
   };

@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {Refusal} from '@exhibition/rules/errors';
 import {inEveryLanguage, searchable} from '@exhibition/rules/standSearch';
 import {STAND_LIMITS} from '@exhibition/rules/stands';
-import {found, requireVersion} from '../../core/replies.js';
+import {foundIn, requireVersion} from '../../core/replies.js';
 import {asFileOwner, contentOf, fromRow, nextPosition, toRow} from './rows.js';
 
 export const PRODUCTS = {
@@ -47,8 +47,6 @@ export function createContent(
       work(trx, await contentOf(trx, table, stand.id)),
     );
 
-  const pick = (entries, id) => found(entries.find(entry => entry.id === id));
-
   return {
     create: (caller, input) =>
       withEntries(caller, async (trx, entries) => {
@@ -73,7 +71,7 @@ export function createContent(
 
     update: (caller, id, {version, ...changes}) =>
       withEntries(caller, async (trx, entries) => {
-        const entry = pick(entries, id);
+        const entry = foundIn(entries, id);
         requireVersion(entry, version);
         const row = await rowFor(trx, caller, {
           ...entry,
@@ -86,7 +84,10 @@ export function createContent(
 
     remove: (caller, id) =>
       withEntries(caller, (trx, entries) =>
-        trx.deleteFrom(table).where('id', '=', pick(entries, id).id).execute(),
+        trx
+          .deleteFrom(table)
+          .where('id', '=', foundIn(entries, id).id)
+          .execute(),
       ),
 
     /** What a colleague added meanwhile goes last, and what they deleted is passed over. */

@@ -1,7 +1,7 @@
 // The organiser's view of all stands, published or not.
 import {invalidField} from '@exhibition/rules/errors';
 import {byPosition} from '@exhibition/rules/hall';
-import {eventFromRow} from '../../core/access.js';
+import {lockEvent} from '../../core/access.js';
 import {lockRow} from '../../core/database.js';
 import {found} from '../../core/replies.js';
 import {asFileOwner} from './rows.js';
@@ -46,9 +46,7 @@ export function createRoster(services, drafts) {
     /** Puts a stand in `cell`. A stand that is there takes its old place. */
     async move(eventId, exhibitorId, cell) {
       const moved = await db.transaction().execute(async trx => {
-        const {hallLayout} = eventFromRow(
-          found(await lockRow(trx, 'events', eventId)),
-        );
+        const {hallLayout} = await lockEvent(trx, eventId);
         if (cell.gridX >= hallLayout.width || cell.gridY >= hallLayout.height) {
           throw invalidField(
             cell.gridX >= hallLayout.width ? 'gridX' : 'gridY',
