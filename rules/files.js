@@ -28,7 +28,7 @@ export const UPLOADS = {
 };
 
 /** A progressive or interlaced picture is decoded whole, so it may have fewer pixels. */
-export const PICTURE_LIMITS = {
+const PICTURE_LIMITS = {
   pixels: 64_000_000,
   progressivePixels: 25_000_000,
   side: 20_000,

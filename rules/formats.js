@@ -13,7 +13,7 @@ const OTHER_SCRIPT = /^zh-(TW|HK|MO)$/;
 export const isFormats = text => FORMATS.test(text);
 
 /** `{locale, hourCycle}` for `Intl`. A region counts only together with its own language. */
-export function conventionsOf({language, formats}) {
+function conventionsOf({language, formats}) {
   const [, locale, hourCycle] = FORMATS.exec(formats ?? '') ?? [];
   const applies =
     locale &&

@@ -71,7 +71,7 @@ export function stateOf(meeting, now) {
   return status;
 }
 
-export const isActive = (meeting, now) =>
+const isActive = (meeting, now) =>
   ['requested', 'accepted'].includes(stateOf(meeting, now));
 
 export const needsAnswerFrom = (meeting, userId, now) =>

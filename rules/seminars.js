@@ -27,7 +27,7 @@ export const SEMINAR_LIMITS = {
   questionsPerPerson: 100,
 };
 
-export const EARLY_START = 15 * MINUTE;
+const EARLY_START = 15 * MINUTE;
 export const OVERRUN = 30 * MINUTE;
 
 /** The first instant at which a host may start it. */

@@ -12,7 +12,7 @@ import {
 } from './time.js';
 
 /** How far ahead free slots are offered. Later times can still be picked by hand. */
-export const HORIZON = 14 * DAY;
+const HORIZON = 14 * DAY;
 
 const HALF_HOUR = 30 * MINUTE;
 const OFFICE = {from: 9, to: 17};

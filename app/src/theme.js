@@ -26,7 +26,6 @@ export const colors = {
   info: '#0D5AA7',
   online: '#4CAF50',
 
-  glass: 'rgba(124, 133, 148, 0.31)',
   glassSolid: '#45536D',
   texture: 'rgba(255, 255, 255, 0.11)',
   chip: 'rgba(44, 61, 91, 0.08)',

@@ -1,7 +1,7 @@
 // What stands on the booths. Each piece takes the kit, a position and, if it has a front, a turn.
 import {BOOTH} from '../dimensions.js';
 
-export const PLATFORM = 0.1;
+const PLATFORM = 0.1;
 
 /** The raised floor. `furnish` draws on top of it. */
 export function platform(kit, {floor, edge}, furnish) {

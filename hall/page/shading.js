@@ -2,7 +2,7 @@
 // in sRGB throughout, so a logo's colours reach the screen as they are.
 import {Color, LinearSRGBColorSpace, ShaderMaterial} from 'three';
 
-export const HAZE = '#59647a';
+const HAZE = '#59647a';
 
 export const colourOf = hex => new Color().setStyle(hex, LinearSRGBColorSpace);
 

@@ -66,8 +66,6 @@ export const teleport = (frame, spot) =>
 /** Presses `save`, `open`, `more`, `close` or `exit` on a panel that opened straight ahead. */
 export const pressButton = (frame, name) => selectAt(frame, buttonOffset(name));
 
-export const openHelp = frame => squeeze(frame, 'squeeze');
-
 /** One step of 30°: `side` is 1 for right and -1 for left. */
 export async function snapTurn(frame, side) {
   for (const x of [side, 0]) {

@@ -13,7 +13,7 @@ import {installMeter} from './meter.js';
 
 const PATIENCE = 120_000;
 
-export const TEXTS = {
+const TEXTS = {
   label: '3D hall',
   help: 'Point at the floor and press the trigger to go there. Point at a stand to read about it.',
   loading: 'Loading',

@@ -42,7 +42,7 @@ export const BAD_TEXTS = [
   '00000000-0000-4000-8000-000000000000',
 ];
 
-export const BAD_VALUES = [
+const BAD_VALUES = [
   ...BAD_TEXTS,
   null,
   true,

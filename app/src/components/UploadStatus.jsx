@@ -9,14 +9,14 @@ import IconButton from './ui/IconButton';
 import ProgressBar from './ui/ProgressBar';
 
 /** The progress of a `useUpload` with Cancel, or its failure with Try again. Nothing at rest. */
-export default function UploadStatus({upload, style}) {
+export default function UploadStatus({upload}) {
   const {t} = useTranslation();
   const {failureText} = useUploadText();
   const {stage, progress, failure} = upload;
 
   if (stage) {
     return (
-      <View style={[styles.row, style]}>
+      <View style={styles.row}>
         <ProgressBar
           progress={progress}
           label={t(`common.upload.stage.${stage}`)}
@@ -32,7 +32,7 @@ export default function UploadStatus({upload, style}) {
     );
   }
   return failure ? (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <Banner
         tone={failure.error === 'cancelled' ? 'info' : 'danger'}
         message={failureText(failure)}

@@ -12,7 +12,7 @@ const patch = (eventId, change) =>
 const asRead = ids => items =>
   items.map(one => (ids.includes(one.id) ? {...one, read: true} : one));
 
-export const announcementsApi = api
+const announcementsApi = api
   .enhanceEndpoints({addTagTypes: ['Announcement']})
   .injectEndpoints({
     endpoints: build => ({

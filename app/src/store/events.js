@@ -14,7 +14,7 @@ const NO_INVITATION = {error: 'no_active_invitation'};
 // How long a launch waits for the server's list when it has a stored one.
 const PATIENCE = 1.5 * SECOND;
 
-export const eventsApi = api
+const eventsApi = api
   .enhanceEndpoints({addTagTypes: ['Event']})
   .injectEndpoints({
     endpoints: build => ({
@@ -47,7 +47,7 @@ const changeList = change =>
   });
 
 /** Why `event` cannot be entered now, if it cannot. */
-export function entryRefusal(event, now) {
+function entryRefusal(event, now) {
   if (!event) {
     return NO_INVITATION;
   }

@@ -5,7 +5,7 @@ import {choice, shape} from '@exhibition/rules/schema';
 import {count, record, text} from '../replies.js';
 import {route, validated} from '../routes.js';
 
-export const storedFile = record({
+const storedFile = record({
   url: text,
   type: text,
   name: text,

@@ -21,7 +21,7 @@ const CARD_COLUMNS = [
 ];
 
 /** The list of the original texts is kept under this in place of a language. */
-export const ORIGINAL = 'original';
+const ORIGINAL = 'original';
 
 export const listKey = (eventId, language = ORIGINAL) =>
   `${eventId} ${language}`;

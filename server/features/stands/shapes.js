@@ -23,7 +23,7 @@ const productFields = {
   launchDate: maybeText,
 };
 
-export const tile = record({
+const tile = record({
   ...productFields,
   companyName: text,
   ...translated({name: text}),

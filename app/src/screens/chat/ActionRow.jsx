@@ -4,11 +4,11 @@ import RowText from '../../components/ui/RowText';
 import Tappable from '../../components/ui/Tappable';
 import {colors, radii, space} from '../../theme';
 
-export default function ActionRow({icon, tone, label, description, ...props}) {
+export default function ActionRow({icon, tone, label, ...props}) {
   return (
     <Tappable style={styles.row} {...props}>
       <IconDisc icon={icon} tone={tone} size={36} style={styles.icon} />
-      <RowText label={label} description={description} />
+      <RowText label={label} />
     </Tappable>
   );
 }

@@ -4,12 +4,10 @@ import Text from '../../components/ui/Text';
 import {radii, space} from '../../theme';
 
 /** A stand's name as a sign in its two colours, for wherever it has no picture. */
-export default function FlatCard({stand, variant = 'heading', style}) {
+export default function FlatCard({stand, variant = 'heading'}) {
   const {companyName, colorPrimary, colorSecondary} = stand;
   return (
-    <View
-      aria-hidden
-      style={[styles.card, {backgroundColor: colorPrimary}, style]}>
+    <View aria-hidden style={[styles.card, {backgroundColor: colorPrimary}]}>
       <View style={[styles.ring, {borderColor: colorSecondary}]} />
       <View style={styles.sign}>
         <Text

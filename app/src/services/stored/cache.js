@@ -3,7 +3,7 @@ import {MB} from '@exhibition/rules/limits';
 import {storage} from '../../platform/storage';
 import {keysUnder, parseRecord, prefixOf, removeKeys} from './keys';
 
-export const CACHE_BYTES = 3 * MB;
+const CACHE_BYTES = 3 * MB;
 // Android cannot read back a row of 2 MB.
 const ENTRY_BYTES = CACHE_BYTES / 2;
 

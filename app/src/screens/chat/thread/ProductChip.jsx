@@ -11,7 +11,7 @@ import useFileSource from '../../../hooks/useFileSource';
 import {colors, radii, space} from '../../../theme';
 
 /** The product that a message asks about. */
-export default function ProductChip({product, isLink, style}) {
+export default function ProductChip({product, isLink}) {
   const {t, i18n} = useTranslation();
   const navigation = useNavigation();
   const picture = useFileSource(product.imageUrl, 'thumb');
@@ -22,7 +22,7 @@ export default function ProductChip({product, isLink, style}) {
       productId: product.id,
     });
   return (
-    <Frame style={[styles.chip, style]} {...(isLink && {onPress: open})}>
+    <Frame style={styles.chip} {...(isLink && {onPress: open})}>
       <Picture
         uri={picture?.uri}
         fallback={<Icon icon={CubeIcon} />}

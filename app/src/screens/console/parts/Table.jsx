@@ -16,7 +16,7 @@ function Cell({column, row}) {
 
 const sizeOf = ({width, flex = 1}) => (width ? {width} : {flex});
 
-function Columns({label, columns, rows, rowKey}) {
+function Columns({label, columns, rows}) {
   return (
     <View role="table" aria-label={label} style={styles.table}>
       <View role="row" style={styles.row}>
@@ -29,7 +29,7 @@ function Columns({label, columns, rows, rowKey}) {
         ))}
       </View>
       {rows.map(row => (
-        <View key={row[rowKey]} role="row" style={[styles.row, styles.ruled]}>
+        <View key={row.id} role="row" style={[styles.row, styles.ruled]}>
           {columns.map(column => (
             <View
               key={column.key}
@@ -44,12 +44,12 @@ function Columns({label, columns, rows, rowKey}) {
   );
 }
 
-function Stacked({label, columns, rows, rowKey}) {
+function Stacked({label, columns, rows}) {
   return (
     <View role="list" aria-label={label} style={styles.table}>
       {rows.map((row, index) => (
         <View
-          key={row[rowKey]}
+          key={row.id}
           role="listitem"
           style={[styles.stack, index > 0 && styles.ruled]}>
           {columns
@@ -74,9 +74,9 @@ function Stacked({label, columns, rows, rowKey}) {
  * One page of `rows`. A column is `{key, title, render?(row), flex?, width?}` and shows
  * `row[key]` by default. On a narrow screen each row becomes a block of labelled values.
  */
-export default function Table({rowKey = 'id', ...props}) {
+export default function Table(props) {
   const Layout = useWide() ? Columns : Stacked;
-  return <Layout rowKey={rowKey} {...props} />;
+  return <Layout {...props} />;
 }
 
 const styles = StyleSheet.create({
