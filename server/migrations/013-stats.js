@@ -1,5 +1,5 @@
 import {SqliteAdapter, sql} from 'kysely';
-import {ownedBy, required} from './columns.js';
+import {ownedBy, required, startingAt} from './columns.js';
 
 export async function up(db) {
   // SQLite would otherwise store each bucket twice, in the table and in its key.
@@ -10,6 +10,8 @@ export async function up(db) {
   await db.schema
     .createTable('statBuckets')
     .addColumn('eventId', 'text', ownedBy('events'))
+    // 0 or 1. A rebuild fills one while the other can still be read.
+    .addColumn('edition', 'integer', required)
     // `hour` or `day`, with its start as the slot; `all`; or `product`, with its id as the slot.
     .addColumn('span', 'text', required)
     // Empty for the whole event.
@@ -20,6 +22,7 @@ export async function up(db) {
     .addColumn('uniqueUsers', 'integer', required)
     .addPrimaryKeyConstraint('statBuckets_key', [
       'eventId',
+      'edition',
       'span',
       'exhibitorId',
       'slot',
@@ -33,8 +36,11 @@ export async function up(db) {
     .addColumn('eventId', 'text', column =>
       ownedBy('events')(column).primaryKey(),
     )
-    // The zone of the buckets' hours and days.
+    // The edition that is kept up to date, and the zone of its hours and days.
+    .addColumn('edition', 'integer', startingAt(0))
     .addColumn('timezone', 'text', required)
+    // The zone of the other edition, if there is one.
+    .addColumn('earlierZone', 'text')
     // During a rebuild, the last user id that it has counted.
     .addColumn('builtUpTo', 'text')
     .execute();

@@ -6,6 +6,7 @@ import Papa from 'papaparse';
 import {DAY, HOUR, MINUTE, toIso} from '@exhibition/rules/time';
 import {cardShow, namesOf} from '../../testing/cards.js';
 import {startTestServer} from '../../testing/server.js';
+import {buildOn, lockBuckets, startOver} from './buckets.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -167,6 +168,66 @@ test("hours and days are the event's, and follow a change of its zone", async ()
     ['2027-05-17T18:30:00.000Z', 1, 1, 0],
     ['2027-05-18T18:30:00.000Z', 1, 1, 0],
   ]);
+});
+
+test('a large event shows its earlier figures while it is counted afresh, and exports wait', async () => {
+  const show = await cardShow(server);
+  const [acme, bolt] = [
+    await show.stand('Acme', 'Sam'),
+    await show.stand('Bolt', 'Bo'),
+  ];
+  await stats.addHistory(
+    show.id,
+    Array.from({length: 6000}, (_, n) =>
+      pastVisit(n < 5500 ? acme : bolt, '2027-05-18T18:40Z'),
+    ),
+  );
+  async function shown() {
+    const view = await read(show);
+    return [view.isRecounting, view.timezone, ...busy(view)[0].slice(0, 3)];
+  }
+  const inBerlin = ['Europe/Berlin', '2027-05-17T22:00:00.000Z', 6000, 6000];
+  const inKolkata = ['Asia/Kolkata', '2027-05-18T18:30:00.000Z'];
+
+  // Neither change is announced, so that no rebuild can be over before the first read.
+  await db
+    .updateTable('events')
+    .set({timezone: 'Asia/Kolkata'})
+    .where('id', '=', show.id)
+    .execute();
+  assert.deepEqual(await shown(), [true, ...inBerlin]);
+  await server.runJobs();
+  assert.deepEqual(await shown(), [false, ...inKolkata, 6000, 6000]);
+
+  await db
+    .deleteFrom('exhibitors')
+    .where('id', '=', bolt.exhibitorId)
+    .execute();
+  assert.deepEqual(await shown(), [true, ...inKolkata, 6000, 6000]);
+  const {bytes} = await show.organiser.call('GET', `${show.path}/stats.csv`);
+  assert.match(String(bytes), /,5500,5500,/);
+  assert.deepEqual(await shown(), [false, ...inKolkata, 5500, 5500]);
+});
+
+test('a rebuild that was cut short is not shown, and the next reader finishes it', async () => {
+  const show = await cardShow(server);
+  const stand = await show.stand('Acme', 'Sam');
+  await stats.addHistory(
+    show.id,
+    Array.from({length: 6000}, () => pastVisit(stand, server.now() - HOUR)),
+  );
+  for (let attempt = 0; attempt < 2; attempt += 1) {
+    await db.transaction().execute(async trx => {
+      await startOver(trx, await lockBuckets(trx, show.id));
+      await buildOn(trx, show.id);
+    });
+  }
+  await (await show.visitor('Ana')).visit(stand);
+  const during = await read(show);
+  assert.deepEqual([during.isRecounting, during.totals.visits], [true, 6000]);
+  await server.runJobs();
+  const done = await read(show);
+  assert.deepEqual([done.isRecounting, done.totals.visits], [false, 6001]);
 });
 
 test('reports and deletions that arrive during a rebuild count once', async () => {

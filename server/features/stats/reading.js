@@ -33,29 +33,30 @@ function everyDayBetween(days, zone) {
   return all;
 }
 
-export function createReading(services, buckets) {
+export function createReading(services, {exact, atHand}) {
   const {db} = services;
 
-  const bucketsOf = (eventId, span) =>
+  const bucketsOf = ({eventId, edition}, span) =>
     db
       .selectFrom('statBuckets')
       .where('statBuckets.eventId', '=', eventId)
+      .where('edition', '=', edition)
       .where('span', '=', span)
       .where('count', '>', 0);
 
-  const figuresIn = async (span, {eventId, exhibitorId}, narrow = all => all) =>
+  const figuresIn = async (span, scope, narrow = all => all) =>
     figuresBy(
       'slot',
-      await bucketsOf(eventId, span)
+      await bucketsOf(scope, span)
         .select(['slot', 'type', 'count', 'uniqueUsers'])
-        .where('exhibitorId', '=', exhibitorId ?? WHOLE_EVENT)
+        .where('exhibitorId', '=', scope.exhibitorId ?? WHOLE_EVENT)
         .$call(narrow)
         .orderBy('slot')
         .execute(),
     );
 
   /** Organisers may read the event and any stand of it, and staff their own stand. */
-  async function open(caller, {exhibitorId}) {
+  async function allowed(caller, {exhibitorId}) {
     const {eventId, role} = caller;
     found(
       role === 'organiser' ||
@@ -70,9 +71,13 @@ export function createReading(services, buckets) {
           .executeTakeFirst(),
       );
     }
-    await buckets.ready(eventId);
-    return {eventId, exhibitorId, zone: caller.event.timezone};
+    return {eventId, exhibitorId};
   }
+
+  const open = async (caller, query, editionOf) => ({
+    ...(await allowed(caller, query)),
+    ...(await editionOf(caller.eventId)),
+  });
 
   /** Quiet days between busy ones, and the quiet hours of a day, are given as zeros. */
   async function itemsOf(scope, {by = 'day', day}) {
@@ -97,14 +102,14 @@ export function createReading(services, buckets) {
     return starts.map(start => ({start, ...(figures.get(start) ?? NOTHING)}));
   }
 
-  const topProducts = ({eventId, exhibitorId}) =>
-    bucketsOf(eventId, 'product')
+  const topProducts = scope =>
+    bucketsOf(scope, 'product')
       .innerJoin('products', 'products.id', 'slot')
       .innerJoin('exhibitors', 'exhibitors.id', 'products.exhibitorId')
       .select(['products.id', 'name', 'products.translations', 'companyName'])
       .select('count as productViews')
-      .$if(Boolean(exhibitorId), query =>
-        query.where('statBuckets.exhibitorId', '=', exhibitorId),
+      .$if(Boolean(scope.exhibitorId), query =>
+        query.where('statBuckets.exhibitorId', '=', scope.exhibitorId),
       )
       .orderBy('count', 'desc')
       .orderBy('slot')
@@ -112,17 +117,17 @@ export function createReading(services, buckets) {
       .execute();
 
   /** Every stand with its figures, the most visited first. */
-  async function standsOf({eventId}) {
+  async function standsOf(scope) {
     const figures = figuresBy(
       'exhibitorId',
-      await bucketsOf(eventId, 'all')
+      await bucketsOf(scope, 'all')
         .select(['exhibitorId', 'type', 'count', 'uniqueUsers'])
         .execute(),
     );
     const stands = await db
       .selectFrom('exhibitors')
       .select(['id', 'companyName'])
-      .where('eventId', '=', eventId)
+      .where('eventId', '=', scope.eventId)
       .orderBy('companyName')
       .execute();
     return stands
@@ -132,12 +137,13 @@ export function createReading(services, buckets) {
 
   return {
     async read(caller, query) {
-      const scope = await open(caller, query);
+      const scope = await open(caller, query, atHand);
       const {visitors} = services.cards;
       const named = await visitors.namedTo(caller, scope.exhibitorId);
       const stands = scope.exhibitorId ? [] : await standsOf(scope);
       return {
         timezone: scope.zone,
+        isRecounting: Boolean(scope.isRecounting),
         totals: (await figuresIn('all', scope)).get('') ?? NOTHING,
         items: await itemsOf(scope, query),
         topProducts: (await topProducts(scope)).map(product => ({
@@ -153,12 +159,16 @@ export function createReading(services, buckets) {
       };
     },
 
-    items: async (caller, query) => itemsOf(await open(caller, query), query),
+    stands: async caller => standsOf(await open(caller, {}, atHand)),
 
-    stands: async caller => standsOf(await open(caller, {})),
+    // A file cannot say that it is out of date, so these two wait for a rebuild.
+    itemsToExport: async (caller, query) =>
+      itemsOf(await open(caller, query, exact), query),
+
+    standsToExport: async caller => standsOf(await open(caller, {}, exact)),
 
     async visitors(caller, query) {
-      const {eventId, exhibitorId} = await open(caller, query);
+      const {eventId, exhibitorId} = await allowed(caller, query);
       const {visitors} = services.cards;
       return visitors.describe(
         eventId,

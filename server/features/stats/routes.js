@@ -10,6 +10,7 @@ import {
   record,
   sendCsv,
   text,
+  yesNo,
 } from '../../core/replies.js';
 import {route} from '../../core/routes.js';
 
@@ -20,6 +21,7 @@ const stand = record({id: text, companyName: text, ...figures});
 
 const view = page(record({start: text, ...figures}), {
   timezone: text,
+  isRecounting: yesNo,
   totals: record(figures),
   topProducts: many(
     record({
@@ -88,7 +90,7 @@ export const statsRoutes = ({stats}) => [
       const {timezone} = caller.event;
       const table = figureTable(
         ['Start', 'Event time', 'Offset'],
-        await stats.items(caller, query),
+        await stats.itemsToExport(caller, query),
         ({start}) => [
           start,
           wallClock(start, timezone).replace('T', ' '),
@@ -133,7 +135,7 @@ export const statsRoutes = ({stats}) => [
       sendCsv(
         reply,
         'stands.csv',
-        figureTable(['Stand'], await stats.stands(caller), row => [
+        figureTable(['Stand'], await stats.standsToExport(caller), row => [
           row.companyName,
         ]),
       ),

@@ -1,24 +1,22 @@
 import {inBatches} from '../../core/database.js';
-import {createBuckets} from './buckets.js';
 import {statsPrivacy} from './privacy.js';
 import {createReading} from './reading.js';
+import {createRebuilding} from './rebuilding.js';
 import {createRecording, insert} from './recording.js';
 
 export function createStats(services) {
-  const {db, bus, jobs} = services;
-  const buckets = createBuckets(services);
+  const {db, bus} = services;
+  const rebuilding = createRebuilding(services);
 
   // A new zone moves every hour and day. Starting now spares the next reader the wait.
-  bus.subscribe('event:changed', ({eventId}) =>
-    jobs.inBackground('stats.follow', () => buckets.ready(eventId)),
-  );
+  bus.subscribe('event:changed', ({eventId}) => rebuilding.follow(eventId));
 
   return {
     ...createRecording(services),
-    ...createReading(services, buckets),
+    ...createReading(services, rebuilding),
     ...statsPrivacy(services),
-    rebuild: buckets.rebuild,
-    close: buckets.close,
+    rebuild: rebuilding.rebuild,
+    close: rebuilding.close,
 
     /** Stores ready-made rows of `analyticsEvents`, unchecked, and counts the event afresh. */
     async addHistory(eventId, rows) {
@@ -28,7 +26,7 @@ export function createStats(services) {
           slice.map(row => ({...row, eventId})),
         ),
       );
-      await buckets.rebuild(eventId);
+      await rebuilding.rebuild(eventId);
     },
   };
 }

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ChartBarIcon from 'react-native-heroicons/outline/ChartBarIcon';
+import Banner from '../../components/ui/Banner';
 import QueryState from '../../components/ui/QueryState';
 import {useStatsQuery} from '../../store/stats';
 import {space} from '../../theme';
@@ -33,6 +34,7 @@ export default function Dashboard({scope, visitorAction, children}) {
         }}>
         {data => (
           <>
+            {data.isRecounting && <Banner message={t('stats.recounting')} />}
             <Totals totals={data.totals} chosen={figure} onChoose={setFigure} />
             {data.items.length > 0 && (
               <Timeline scope={scope} days={data} figure={figure} />

@@ -29,6 +29,7 @@ export default function Report({event, name, data}) {
         <Text color="muted">
           {t('console:stats.asOf', {time: time.formatWithZone(clock.now())})}
         </Text>
+        {data.isRecounting && <Text>{t('stats.recounting')}</Text>}
       </View>
       <Card title={t('stats.totals')} style={styles.card}>
         <FigureTable
