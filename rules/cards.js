@@ -7,12 +7,14 @@ import {
   flag,
   id,
   integer,
+  language,
   limited,
   line,
   listOf,
   paragraph,
   shape,
   tidied,
+  zone,
 } from './schema.js';
 import {plainDigits, tidyLine} from './text.js';
 import {DAY, MINUTE, toMillis} from './time.js';
@@ -42,7 +44,7 @@ export const tidyPhone = typed =>
 
 const PHONE = /^(\(?\+?[\d ()./-]+?)(?: ?(?:x|ext\.?) ?(\d+))?$/i;
 
-export const isPhone = phone =>
+const isPhone = phone =>
   (PHONE.exec(phone)?.[1].match(/\d/g)?.length ?? 0) >= 3;
 
 /** The `tel:` address of a number. The `(0)` in `+49 (0)30…` is not dialled from abroad. */
@@ -100,6 +102,9 @@ const PAUSE_AFTER_REFUSAL = DAY;
 /** Someone who was declined or removed waits a day before asking that person or stand again. */
 export const mayAskAgain = ({endedBy, changedAt}, userId, now) =>
   endedBy === userId || now >= toMillis(changedAt) + PAUSE_AFTER_REFUSAL;
+
+/** Who reads a table of contacts or leads. A program gives neither. */
+export const exportInput = shape({language: language(), zone: zone()});
 
 export const noteInput = shape({
   note: paragraph(CARD_LIMITS.note).defined(),

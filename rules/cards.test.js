@@ -88,6 +88,7 @@ test('tags are parted by any comma, once each, and limited', () => {
     '東京',
     '大阪',
   ]);
+  assert.deepEqual(tagsIn('a，b､c；d؛e'), [...'abcde']);
   for (const tags of ['x'.repeat(31), [...'abcdefghijk'].join()]) {
     assert.equal(validate(typedLeadInput, {tags}).fields.tags.code, 'tags');
   }

@@ -48,11 +48,11 @@ export const distinctTags = tags =>
       tags.findIndex(other => nameKey(other) === nameKey(tag)) === index,
   );
 
-/** The tags in a typed line, parted by the comma of any shipped language. */
+/** The tags in a typed line, parted by the comma or semicolon of any shipped language. */
 export const tagsIn = text =>
   distinctTags(
     text
-      .split(/[,;،、，]/)
+      .split(/[,;،؛、､，；]/)
       .map(tag => tag.trim())
       .filter(Boolean),
   );

@@ -20,7 +20,11 @@ const texts = i18next.createInstance().use({
 texts.init({
   initAsync: false,
   resources: Object.fromEntries(
-    LANGUAGES.map(language => [language, {mail: read(language, 'mail')}]),
+    LANGUAGES.map(language => [
+      language,
+      // Exports name their columns as the screens do.
+      {mail: read(language, 'mail'), app: {cards: read(language, 'app').cards}},
+    ]),
   ),
   defaultNS: 'mail',
   fallbackLng: DEFAULT_LANGUAGE,
@@ -28,5 +32,5 @@ texts.init({
   interpolation: {escapeValue: false, alwaysFormat: true},
 });
 
-/** The `t` function for mail in `language`. */
+/** The `t` function for mail and exports in `language`. */
 export const mailTexts = language => texts.getFixedT(language);

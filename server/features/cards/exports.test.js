@@ -6,7 +6,8 @@ import {strFromU8, unzipSync} from 'fflate';
 import {readSheet} from 'read-excel-file/node';
 import sharp from 'sharp';
 import VCard from 'vcf';
-import {toIso} from '@exhibition/rules/time';
+import {LANGUAGES} from '@exhibition/rules/languages';
+import {HOUR, toIso} from '@exhibition/rules/time';
 import {cardShow} from '../../testing/cards.js';
 import {startTestServer} from '../../testing/server.js';
 import {uploadSample} from '../../testing/uploads.js';
@@ -123,6 +124,50 @@ test('leads export after the show, with stable ids and no private note', async (
   );
   const filtered = await download(`${staff.leadsPath}.csv?minRating=4`);
   assert.equal(readCsv(filtered).length, 1);
+});
+
+test('a reader gets headings and words in their language, and times in their named zone', async () => {
+  const asked = '?sort=name&language=de&zone=Asia/Tokyo';
+  const fixed = readCsv(await leadsAs('csv'))[1];
+  assert.match(fixed['Consent at'], /^\d{4}-\d\d-\d\dT[\d:.]+Z$/);
+  const clock = toIso(Date.parse(fixed['Consent at']) + 9 * HOUR);
+  const inTokyo = `${clock.slice(0, 10)} ${clock.slice(11, 16)} (Tokio, UTC+9)`;
+
+  const lead = readCsv(await download(`${staff.leadsPath}.csv${asked}`))[1];
+  assert.deepEqual(
+    [lead['Lead-ID'], lead.Einwilligung, lead['Einwilligung am']],
+    [fixed['Lead ID'], 'Karten getauscht', inTokyo],
+  );
+  assert.equal(lead['Letzter Besuch am'], '');
+  const contact = readCsv(await download(`/contacts.csv${asked}`))[1];
+  assert.equal(contact['Getauscht am'], inTokyo);
+
+  const refused = await staff.tries('GET', '/contacts.csv?zone=Mars/Base');
+  assert.equal(refused.status, 422);
+});
+
+test('in every language each column has a heading of its own, without direction marks', async () => {
+  for (const language of LANGUAGES) {
+    for (const path of ['/contacts.csv', `${staff.leadsPath}.csv`]) {
+      const bytes = await download(
+        `${path}?language=${language}&zone=Asia/Riyadh`,
+      );
+      const [headings] = parse(bytes, {bom: true});
+      assert.equal(new Set(headings).size, headings.length, language);
+      assert.doesNotMatch(
+        bytes.toString(),
+        /cards\.|[\u200e\u200f\u202a-\u202e\u2066-\u2069]/,
+      );
+    }
+  }
+});
+
+test('an Arabic workbook runs from right to left', async () => {
+  const files = unzipSync(
+    await download(`${staff.leadsPath}.xlsx?language=ar`),
+  );
+  assert.match(strFromU8(files['xl/worksheets/sheet1.xml']), /rightToLeft="1"/);
+  assert.match(strFromU8(files['xl/workbook.xml']), /العملاء المحتملون/);
 });
 
 test('the workbook holds the same leads as plain cells', async () => {

@@ -1,4 +1,6 @@
+import {exportInput} from '@exhibition/rules/cards';
 import {leadChangeInput, leadFilterInput} from '@exhibition/rules/cardsLeads';
+import {isRightToLeft} from '@exhibition/rules/languages';
 import {shape} from '@exhibition/rules/schema';
 import {count, page, sendCsv, sendDownload} from '../../core/replies.js';
 import {route} from '../../core/routes.js';
@@ -8,6 +10,8 @@ import {leadTable} from './tables.js';
 import {XLSX_TYPE, writeWorkbook} from './workbook.js';
 
 const LEADS = '/events/:eventId/exhibitors/:exhibitorId/leads';
+
+const fileInput = shape({...leadFilterInput.fields, ...exportInput.fields});
 
 const forStaff = (name, summary, options, handler) =>
   route(name, {access: 'standStaff', summary, ...options}, handler);
@@ -25,20 +29,23 @@ export const leadRoutes = ({leads}) => [
   forStaff(
     `GET ${LEADS}.csv`,
     "Download a stand's leads as CSV",
-    {query: leadFilterInput, produces: 'text/csv'},
-    async ({caller, query}, reply) =>
-      sendCsv(reply, 'leads.csv', [
-        leadTable.headings,
-        ...(await leads.all(caller, query, leadTable.row)),
-      ]),
+    {query: fileInput, produces: 'text/csv'},
+    async ({caller, query}, reply) => {
+      const {headings, row} = leadTable(query);
+      const rows = await leads.all(caller, query, row);
+      return sendCsv(reply, 'leads.csv', [headings, ...rows]);
+    },
   ),
   forStaff(
     `GET ${LEADS}.xlsx`,
     "Download a stand's leads as a workbook",
-    {query: leadFilterInput, produces: XLSX_TYPE},
+    {query: fileInput, produces: XLSX_TYPE},
     async ({caller, query}, reply) => {
-      const rows = await leads.all(caller, query, leadTable.row);
-      const file = await writeWorkbook('Leads', leadTable.headings, rows);
+      const {title, headings, row} = leadTable(query);
+      const file = await writeWorkbook(
+        {sheet: title, headings, rightToLeft: isRightToLeft(query.language)},
+        await leads.all(caller, query, row),
+      );
       return sendDownload(reply, 'leads.xlsx', XLSX_TYPE, file);
     },
   ),

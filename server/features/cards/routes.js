@@ -1,4 +1,9 @@
-import {cardInput, noteInput, swapInput} from '@exhibition/rules/cards';
+import {
+  cardInput,
+  exportInput,
+  noteInput,
+  swapInput,
+} from '@exhibition/rules/cards';
 import {integer, line, shape} from '@exhibition/rules/schema';
 import {QUERY_LENGTH} from '@exhibition/rules/standSearch';
 import {page, record, sendCsv, sendDownload, text} from '../../core/replies.js';
@@ -121,12 +126,12 @@ export const contactRoutes = ({contacts, vcards}) => [
   forInvitees(
     `GET ${E}/contacts.csv`,
     'Download your contacts as a table',
-    {produces: 'text/csv'},
-    async ({caller}, reply) =>
-      sendCsv(reply, 'contacts.csv', [
-        contactTable.headings,
-        ...(await contacts.list(caller)).map(contactTable.row),
-      ]),
+    {query: exportInput, produces: 'text/csv'},
+    async ({caller, query}, reply) => {
+      const {headings, row} = contactTable(query);
+      const rows = (await contacts.list(caller)).map(row);
+      return sendCsv(reply, 'contacts.csv', [headings, ...rows]);
+    },
   ),
   forInvitees(
     `PUT ${E}/contacts/:userId/note`,

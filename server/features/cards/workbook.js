@@ -6,9 +6,9 @@ export const XLSX_TYPE =
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 /** The bytes of a one-sheet workbook, written off the main thread so that chat goes on. */
-export async function writeWorkbook(sheet, headings, rows) {
+export async function writeWorkbook({sheet, headings, rightToLeft}, rows) {
   const worker = new Worker(new URL('./workbookWorker.js', import.meta.url), {
-    workerData: {sheet, headings, rowCount: rows.length},
+    workerData: {sheet, headings, rightToLeft, rowCount: rows.length},
   });
   try {
     const [[bytes]] = await Promise.all([

@@ -4,7 +4,7 @@ import writeExcelFile from 'write-excel-file/node';
 
 const COLUMN_WIDTH = 24;
 
-const {sheet, headings, rowCount} = workerData;
+const {sheet, headings, rightToLeft, rowCount} = workerData;
 
 const rows = [];
 parentPort.on('message', batch => rows.push(...batch));
@@ -19,6 +19,7 @@ const cells = [
 ];
 const options = {
   sheet,
+  rightToLeft,
   stickyRowsCount: 1,
   columns: headings.map(() => ({width: COLUMN_WIDTH})),
 };

@@ -195,4 +195,12 @@ test("staff qualify a lead beside a colleague's change, and share the export", a
   const {name, text} = await sharedFile();
   expect(name).toBe('leads.csv');
   expect(text).toMatch(/Jürgen Groß.*,5,Retail,,From a colleague/);
+  expect(text).toMatch(/,Swapped cards,"[\d-]+ [\d:]+ \(Berlin, UTC\+[12]\)"/);
+
+  await press('Export leads');
+  fireEvent.press(await screen.findByRole('switch', {name: /^Fixed format/}));
+  await press(/^CSV/);
+  await waitFor(async () =>
+    expect((await sharedFile()).text).toMatch(/,swap,[\d-]+T[\d:.]+Z,/),
+  );
 });

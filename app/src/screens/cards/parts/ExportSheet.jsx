@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import ArrowDownTrayIcon from 'react-native-heroicons/outline/ArrowDownTrayIcon';
@@ -5,10 +6,12 @@ import IconDisc from '../../../components/ui/IconDisc';
 import ProgressBar from '../../../components/ui/ProgressBar';
 import RowText from '../../../components/ui/RowText';
 import Sheet from '../../../components/ui/Sheet';
+import SwitchRow from '../../../components/ui/SwitchRow';
 import Tappable from '../../../components/ui/Tappable';
 import Text from '../../../components/ui/Text';
-import {colors, radii, space} from '../../../theme';
 import useDownload from '../../../hooks/useDownload';
+import useTime from '../../../hooks/useTime';
+import {colors, radii, space} from '../../../theme';
 
 /** A choice of `types` in which to download `path`, each by its file ending. */
 export default function ExportSheet({
@@ -22,9 +25,16 @@ export default function ExportSheet({
 }) {
   const {t} = useTranslation();
   const {save, saving} = useDownload();
+  const {language, zone} = useTime();
+  const [isForProgram, setForProgram] = useState(false);
 
   async function choose(type) {
-    if (await save({url: `${path}.${type}`, params, name: `${name}.${type}`})) {
+    const isSaved = await save({
+      url: `${path}.${type}`,
+      params: isForProgram ? params : {...params, language, zone},
+      name: `${name}.${type}`,
+    });
+    if (isSaved) {
       onClose();
     }
   }
@@ -32,6 +42,12 @@ export default function ExportSheet({
   return (
     <Sheet onClose={onClose} {...props}>
       <Text color="muted">{hint}</Text>
+      <SwitchRow
+        label={t('cards.export.fixed.title')}
+        description={t('cards.export.fixed.hint')}
+        checked={isForProgram}
+        onChange={setForProgram}
+      />
       {types.map(type => (
         <Tappable
           key={type}
