@@ -94,10 +94,10 @@ export const fileKey = url => /^\/api\/files\/([\da-f]{16})$/.exec(url)?.[1];
 /** A field that holds the `url` of an upload. */
 export const uploadedFile = () => checked(string(), 'unknown_file', fileKey);
 
-/** Where to read `url`: with a `readToken` it needs no header, and `thumb` gives the thumbnail. */
+/** Where to read a file or stream: with a `readToken` it needs no header, and `thumb` gives the thumbnail. */
 export function filePath(url, {readToken, thumb} = {}) {
   const path = readToken
-    ? url.replace(FILES, `/api/t/${readToken}/files/`)
+    ? url.replace(/^\/api\//, `/api/t/${readToken}/`)
     : url;
   return thumb ? `${path}?size=thumb` : path;
 }

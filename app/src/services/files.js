@@ -1,3 +1,4 @@
+import {filePath} from '@exhibition/rules/files';
 import {session} from './session';
 
 /**
@@ -12,7 +13,5 @@ export function fileSource(
   if (!url || !readToken) {
     return undefined;
   }
-  const path = url.replace(/^\/api\//, '');
-  const query = variant ? `?size=${variant}` : '';
-  return {uri: `${server}/api/t/${readToken}/${path}${query}`};
+  return {uri: server + filePath(url, {readToken, thumb: variant === 'thumb'})};
 }

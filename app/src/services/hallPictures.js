@@ -1,19 +1,9 @@
-/* global btoa */
 import {fileKey} from '@exhibition/rules/files';
 import {SECOND} from '@exhibition/rules/time';
+import {dataUrl} from '../platform/dataUrl';
 import {fileSource} from './files';
 
 const PATIENCE = 20 * SECOND;
-const BYTES_AT_ONCE = 8192;
-
-function toBase64(bytes) {
-  const parts = [];
-  for (let from = 0; from < bytes.length; from += BYTES_AT_ONCE) {
-    const part = bytes.subarray(from, from + BYTES_AT_ONCE);
-    parts.push(String.fromCharCode.apply(null, part));
-  }
-  return btoa(parts.join(''));
-}
 
 /**
  * A stored picture as a `data:` address, or null. The 3D page is given the bytes, since the
@@ -31,9 +21,7 @@ export async function pictureForPage(url, size) {
     const reply = await fetch(source.uri, {signal: request.signal});
     const type = reply.headers.get('content-type');
     return reply.ok && type?.startsWith('image/')
-      ? `data:${type};base64,${toBase64(
-          new Uint8Array(await reply.arrayBuffer()),
-        )}`
+      ? dataUrl(type, await reply.arrayBuffer())
       : null;
   } catch {
     return null;

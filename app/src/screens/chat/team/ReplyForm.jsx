@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CHAT_LIMITS, savedReplyInput} from '@exhibition/rules/chat';
-import {LANGUAGES, LANGUAGE_NAMES} from '@exhibition/rules/languages';
 import {TEXT_LIMITS} from '@exhibition/rules/limits';
+import {LANGUAGE_OPTIONS} from '../../../components/languageOptions';
 import Button from '../../../components/ui/Button';
 import {confirm} from '../../../components/ui/confirm';
 import Form from '../../../components/ui/Form';
@@ -18,11 +18,6 @@ import {
   useDeleteReplyMutation,
   useSaveReplyMutation,
 } from '../../../store/chatInbox';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
-  value,
-  label: LANGUAGE_NAMES[value],
-}));
 
 /** Edits `reply`, or adds it if it has no `id`. */
 export default function ReplyForm({

@@ -9,6 +9,7 @@ import {
 } from '@exhibition/rules/events';
 import {LANGUAGES, LANGUAGE_NAMES} from '@exhibition/rules/languages';
 import {TEXT_LIMITS} from '@exhibition/rules/limits';
+import {LANGUAGE_OPTIONS} from '../../../components/languageOptions';
 import Card from '../../../components/ui/Card';
 import Checkbox from '../../../components/ui/Checkbox';
 import ChoiceRow from '../../../components/ui/ChoiceRow';
@@ -21,7 +22,6 @@ import Text from '../../../components/ui/Text';
 import useFormField from '../../../components/ui/useFormField';
 import useZoneOptions from '../../../hooks/useZoneOptions';
 import {space} from '../../../theme';
-import {LANGUAGE_OPTIONS} from '../parts/options';
 import Row from '../parts/Row';
 import {inputOf, readTime} from './eventValues';
 import TimeField from './TimeField';

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {inviteeInput, inviteeProblems} from '@exhibition/rules/invitations';
 import {mergeEdits} from '@exhibition/rules/merge';
+import {LANGUAGE_OPTIONS} from '../../../components/languageOptions';
 import Form from '../../../components/ui/Form';
 import FormField from '../../../components/ui/FormField';
 import FormSelect from '../../../components/ui/FormSelect';
@@ -12,7 +13,7 @@ import {
   useInviteMutation,
   useLazyInvitationsQuery,
 } from '../../../store/consoleInvitations';
-import {LANGUAGE_OPTIONS, roleOptions} from '../parts/options';
+import {roleOptions} from '../parts/options';
 
 const valuesOf = ({
   email = '',

@@ -6,6 +6,7 @@ import {
   newSeminarInput,
   seminarProblems,
 } from '@exhibition/rules/seminars';
+import {LANGUAGE_OPTIONS} from '../../../components/languageOptions';
 import TranslatedFields from '../../../components/TranslatedFields';
 import Form from '../../../components/ui/Form';
 import FormSelect from '../../../components/ui/FormSelect';
@@ -16,7 +17,6 @@ import useLeaveGuard from '../../../hooks/useLeaveGuard';
 import {useAllStandsQuery} from '../../../store/consoleStands';
 import {useSaveSeminarMutation} from '../../../store/seminarsConsole';
 import TimeField from '../events/TimeField';
-import {LANGUAGE_OPTIONS} from '../parts/options';
 import Row from '../parts/Row';
 import CrewFields from './CrewFields';
 import {changesTo, inputOf, valuesOf} from './seminarValues';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {LANGUAGES, LANGUAGE_NAMES} from '@exhibition/rules/languages';
 import {availabilityInput} from '@exhibition/rules/meetings';
+import {LANGUAGE_OPTIONS} from '../../../components/languageOptions';
 import Card from '../../../components/ui/Card';
 import Form from '../../../components/ui/Form';
 import FormSelect from '../../../components/ui/FormSelect';
@@ -20,8 +20,6 @@ import {
 import StackPage from '../../../components/StackPage';
 import Blocks from './Blocks';
 import Hours, {Ticks} from './Hours';
-
-const SPOKEN = LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]}));
 
 function AvailabilityForm({own: {zone, hours, weekdays, blocks, languages}}) {
   const {t} = useTranslation();
@@ -62,7 +60,7 @@ function AvailabilityForm({own: {zone, hours, weekdays, blocks, languages}}) {
             <Ticks
               name="languages"
               label={t('meetings.availability.languages')}
-              options={SPOKEN}
+              options={LANGUAGE_OPTIONS}
             />
           </Card>
         </StackPage>

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import ArrowDownTrayIcon from 'react-native-heroicons/outline/ArrowDownTrayIcon';
 import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import {SECTIONS, timeOf} from '@exhibition/rules/meetings';
+import ExportAgendaButton from '../../../components/ExportAgendaButton';
 import Grid from '../../../components/ui/Grid';
 import IconButton from '../../../components/ui/IconButton';
 import Pills from '../../../components/ui/Pills';
@@ -13,7 +13,6 @@ import {columnStyle} from '../../../components/ui/screenWidth';
 import useCurrentEvent from '../../../hooks/useCurrentEvent';
 import {space} from '../../../theme';
 import StackPage from '../../../components/StackPage';
-import useDownload from '../../../hooks/useDownload';
 import useMeetings from '../parts/useMeetings';
 import ZoneSwitch from '../parts/ZoneSwitch';
 import MeetingCard from './MeetingCard';
@@ -24,8 +23,7 @@ const NAMES = ['answer', 'upcoming', 'waiting', 'past'];
 
 function HeaderActions({navigation}) {
   const {t} = useTranslation();
-  const {eventId, event, exhibitorId} = useCurrentEvent();
-  const {save, saving} = useDownload();
+  const {exhibitorId} = useCurrentEvent();
   return (
     <>
       {Boolean(exhibitorId) && (
@@ -36,18 +34,7 @@ function HeaderActions({navigation}) {
           onPress={() => navigation.navigate('Availability')}
         />
       )}
-      <IconButton
-        variant="onNavy"
-        icon={ArrowDownTrayIcon}
-        label={t('meetings.list.export')}
-        disabled={Boolean(saving)}
-        onPress={() =>
-          save({
-            url: `/events/${eventId}/agenda.ics`,
-            name: `${event.name}.ics`,
-          })
-        }
-      />
+      <ExportAgendaButton variant="onNavy" />
     </>
   );
 }

@@ -1,15 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import ArrowDownTrayIcon from 'react-native-heroicons/outline/ArrowDownTrayIcon';
 import LanguageIcon from 'react-native-heroicons/outline/LanguageIcon';
 import {LANGUAGE_NAMES} from '@exhibition/rules/languages';
+import ExportAgendaButton from '../../../components/ExportAgendaButton';
+import {languageOption} from '../../../components/languageOptions';
 import Chip from '../../../components/ui/Chip';
 import ChoiceSheet from '../../../components/ui/ChoiceSheet';
 import IconButton from '../../../components/ui/IconButton';
 import Pills from '../../../components/ui/Pills';
-import useCurrentEvent from '../../../hooks/useCurrentEvent';
-import useDownload from '../../../hooks/useDownload';
 import {space} from '../../../theme';
 import ZoneSwitch from '../../meetings/parts/ZoneSwitch';
 
@@ -31,28 +30,11 @@ function LanguageFilter({languages, value, onChange}) {
         title={label}
         options={[
           {value: '', label: t('seminars.filter.anyLanguage')},
-          ...languages.map(tag => ({value: tag, label: LANGUAGE_NAMES[tag]})),
+          ...languages.map(languageOption),
         ]}
         {...{value, onChange}}
       />
     </>
-  );
-}
-
-function ExportButton() {
-  const {t} = useTranslation();
-  const {eventId, event} = useCurrentEvent();
-  const {save, saving} = useDownload();
-  return (
-    <IconButton
-      variant="tonal"
-      icon={ArrowDownTrayIcon}
-      label={t('meetings.list.export')}
-      disabled={Boolean(saving)}
-      onPress={() =>
-        save({url: `/events/${eventId}/agenda.ics`, name: `${event.name}.ics`})
-      }
-    />
   );
 }
 
@@ -72,7 +54,7 @@ export default function Controls({view, day, language, firstAt}) {
           style={styles.views}
           {...view}
         />
-        {isAgenda && <ExportButton />}
+        {isAgenda && <ExportAgendaButton variant="tonal" />}
         {!isAgenda && language.languages.length > 1 && (
           <LanguageFilter {...language} />
         )}

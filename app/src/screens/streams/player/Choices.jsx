@@ -5,7 +5,7 @@ import AdjustmentsHorizontalIcon from 'react-native-heroicons/outline/Adjustment
 import ArrowsPointingOutIcon from 'react-native-heroicons/outline/ArrowsPointingOutIcon';
 import ChatBubbleBottomCenterTextIcon from 'react-native-heroicons/outline/ChatBubbleBottomCenterTextIcon';
 import SpeakerWaveIcon from 'react-native-heroicons/outline/SpeakerWaveIcon';
-import {LANGUAGE_NAMES} from '@exhibition/rules/languages';
+import {languageOption} from '../../../components/languageOptions';
 import Button from '../../../components/ui/Button';
 import ChoiceSheet from '../../../components/ui/ChoiceSheet';
 import IconButton from '../../../components/ui/IconButton';
@@ -43,12 +43,11 @@ function Choice({title, icon, options, value, onChange, iconOnly}) {
 export default function Choices({stream, choice, onChoose, onFullScreen}) {
   const {t} = useTranslation();
   const isWide = useWide();
-  const named = tag => ({value: tag, label: LANGUAGE_NAMES[tag]});
   const menus = {
     audio: {
       icon: SpeakerWaveIcon,
       options: stream.audio.map((tag, index) => ({
-        ...named(tag),
+        ...languageOption(tag),
         description: t(
           index === 0
             ? 'streams.player.original'
@@ -60,7 +59,7 @@ export default function Choices({stream, choice, onChoose, onFullScreen}) {
       icon: ChatBubbleBottomCenterTextIcon,
       options: [
         {value: 'off', label: t('streams.player.captionsOff')},
-        ...stream.captions.map(named),
+        ...stream.captions.map(languageOption),
       ],
     },
     quality: {

@@ -4,8 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import ArrowDownTrayIcon from 'react-native-heroicons/outline/ArrowDownTrayIcon';
 import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
-import {LANGUAGES, LANGUAGE_NAMES} from '@exhibition/rules/languages';
+import {LANGUAGE_NAMES} from '@exhibition/rules/languages';
 import {CAPTION_FILE_LIMIT} from '@exhibition/rules/streams';
+import {LANGUAGE_OPTIONS} from '../../../components/languageOptions';
 import Banner from '../../../components/ui/Banner';
 import Button from '../../../components/ui/Button';
 import IconButton from '../../../components/ui/IconButton';
@@ -24,11 +25,6 @@ import {
 } from '../../../store/streams';
 import {space} from '../../../theme';
 import {idsOf} from '../useStream';
-
-const OPTIONS = LANGUAGES.map(tag => ({
-  value: tag,
-  label: LANGUAGE_NAMES[tag],
-}));
 
 /** The recording's captions: one WebVTT or SRT file for each language. */
 export default function CaptionFiles({seminar, languages}) {
@@ -106,7 +102,7 @@ export default function CaptionFiles({seminar, languages}) {
         label={t('streams.captions.language')}
         hint={t('streams.captions.fileHint')}
         value={language}
-        options={OPTIONS}
+        options={LANGUAGE_OPTIONS}
         onChange={setLanguage}
       />
       {failure && (

@@ -1,9 +1,9 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {LANGUAGE_NAMES} from '@exhibition/rules/languages';
 import {validate} from '@exhibition/rules/schema';
 import {languagesOf} from '@exhibition/rules/seminars';
 import {CAPTION_LIMIT, liveCaptionInput} from '@exhibition/rules/streams';
+import {languageOption} from '../../../components/languageOptions';
 import Card from '../../../components/ui/Card';
 import Pills from '../../../components/ui/Pills';
 import Text from '../../../components/ui/Text';
@@ -22,12 +22,19 @@ export default function LiveCaptions({seminar}) {
   const [shown, setShown] = useState();
   const [problem, setProblem] = useState();
   const lastSent = useRef(Promise.resolve());
+  // What failed lines have put back at the start of the field.
+  const returned = useRef('');
   const languages = languagesOf(seminar);
 
   async function deliver(line) {
     const {error} = await sendCaption({...idsOf(seminar), ...line});
     if (error) {
-      setText(typed => `${line.text} ${typed}`);
+      const earlier = returned.current;
+      returned.current += `${line.text} `;
+      setText(typed => {
+        const at = typed.startsWith(earlier) ? earlier.length : 0;
+        return `${typed.slice(0, at)}${line.text} ${typed.slice(at)}`;
+      });
       setProblem(errorText(error));
     } else {
       setShown(line.text);
@@ -39,6 +46,7 @@ export default function LiveCaptions({seminar}) {
     setProblem(problemText(fields?.text));
     if (value) {
       setText('');
+      returned.current = '';
       lastSent.current = lastSent.current.then(() => deliver(value));
     }
   }
@@ -48,10 +56,7 @@ export default function LiveCaptions({seminar}) {
       {languages.length > 1 && (
         <Pills
           label={t('streams.captions.language')}
-          options={languages.map(tag => ({
-            value: tag,
-            label: LANGUAGE_NAMES[tag],
-          }))}
+          options={languages.map(languageOption)}
           value={language}
           onChange={setLanguage}
         />
