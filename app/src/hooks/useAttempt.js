@@ -5,7 +5,7 @@ import useErrorText from './useErrorText';
 /** `describe(failure)` words a refusal; `attempt(promise)` gives the result, or shows why not. */
 export default function useAttempt() {
   const {t} = useTranslation();
-  const {errorText, problemText} = useErrorText();
+  const {refusalText} = useErrorText();
 
   function describe(failure) {
     if (failure.error === 'duplicate_request') {
@@ -15,8 +15,7 @@ export default function useAttempt() {
           : 'cards.swap.alreadyAsked',
       );
     }
-    const {code, card} = failure.fields ?? {};
-    return problemText(code ?? card) ?? errorText(failure);
+    return refusalText(failure);
   }
 
   const attempt = promise =>

@@ -14,21 +14,24 @@ const WORDING = {
     },
 };
 
-/** Words for a server error `{error, ...details}` and a field's problem `{code, ...details}`. */
+/**
+ * Words for a server error `{error, ...details}` and a field's problem `{code, ...details}`.
+ * `refusalText` is for where no field is shown: it gives an error's first problem, if it has one.
+ */
 export default function useErrorText() {
   const {t} = useTranslation('app');
-  return useMemo(
-    () => ({
-      errorText: failure =>
-        failure &&
-        t(
-          [`errors.${failure.error}`, 'errors.server_error'],
-          WORDING[failure.error]?.(failure) || {replace: failure},
-        ),
-      problemText: problem =>
-        problem &&
-        t([`problems.${problem.code}`, 'problems.invalid'], {replace: problem}),
-    }),
-    [t],
-  );
+  return useMemo(() => {
+    const errorText = failure =>
+      failure &&
+      t(
+        [`errors.${failure.error}`, 'errors.server_error'],
+        WORDING[failure.error]?.(failure) || {replace: failure},
+      );
+    const problemText = problem =>
+      problem &&
+      t([`problems.${problem.code}`, 'problems.invalid'], {replace: problem});
+    const refusalText = failure =>
+      problemText(Object.values(failure.fields ?? {})[0]) ?? errorText(failure);
+    return {errorText, problemText, refusalText};
+  }, [t]);
 }

@@ -2,6 +2,7 @@ import {renderHook} from '@testing-library/react-native';
 import {ERROR_STATUS} from '@exhibition/rules/errors';
 import {MB} from '@exhibition/rules/limits';
 import {i18n, startI18n} from '../services/i18n';
+import useAttempt from './useAttempt';
 import useErrorText from './useErrorText';
 
 beforeAll(() => startI18n('en'));
@@ -28,4 +29,13 @@ test('a problem is given with its details', () => {
   expect(words().problemText({code: 'too_short', min: 10})).toBe(
     'Use at least 10 characters.',
   );
+});
+
+test('away from a form, a refusal is worded by its cause', () => {
+  const {describe} = renderHook(useAttempt).result.current;
+  const fields = {state: {code: 'seminar_ended'}};
+  expect(describe({error: 'invalid', fields})).toBe(
+    i18n.t('problems.seminar_ended'),
+  );
+  expect(describe({error: 'offline'})).toBe(i18n.t('errors.offline'));
 });

@@ -4,18 +4,14 @@ import useErrorText from '../../../hooks/useErrorText';
 
 /** Gives a function that asks `question`, starts a mutation if the answer is yes, and says how it went. */
 export default function useConfirmed() {
-  const {errorText, problemText} = useErrorText();
+  const {refusalText} = useErrorText();
   return async ({done, ...question}, start) => {
     if (await confirm(question)) {
       await start()
         .unwrap()
         .then(
           () => toast.success(done),
-          error =>
-            toast.error(
-              problemText(Object.values(error.fields ?? {})[0]) ??
-                errorText(error),
-            ),
+          error => toast.error(refusalText(error)),
         );
     }
   };

@@ -49,7 +49,7 @@ function sectionsOf({width, height}) {
 
 function Floor({event, stands}) {
   const {t} = useTranslation('console');
-  const {errorText, problemText} = useErrorText();
+  const {refusalText} = useErrorText();
   const [moveStand] = useMoveStandMutation();
   const [pickedId, setPickedId] = useState();
   const picked = stands.find(({id}) => id === pickedId);
@@ -75,11 +75,7 @@ function Floor({event, stands}) {
                 position: positionLabel(cell),
               }),
             ),
-          error =>
-            toast.error(
-              problemText(Object.values(error.fields ?? {})[0]) ??
-                errorText(error),
-            ),
+          error => toast.error(refusalText(error)),
         );
     }
   };

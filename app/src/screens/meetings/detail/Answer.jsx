@@ -18,7 +18,7 @@ import SlotTimes from '../parts/SlotTimes';
 /** Accepts one of `slots`. If it has gone, the next free ones can be offered in its place. */
 export default function Answer({meeting, userId, slots, theirZone}) {
   const {t} = useTranslation();
-  const {errorText, problemText} = useErrorText();
+  const {refusalText} = useErrorText();
   const {id, eventId, version, minutes} = meeting;
   const isStaff = sideOf(meeting, userId) === 'stand';
   const team =
@@ -73,13 +73,7 @@ export default function Answer({meeting, userId, slots, theirZone}) {
         />
       )}
       {error && error.error !== 'stale_version' && (
-        <Banner
-          tone="danger"
-          message={
-            problemText(Object.values(error.fields ?? {})[0]) ??
-            errorText(error)
-          }
-        />
+        <Banner tone="danger" message={refusalText(error)} />
       )}
       {error?.slots?.length > 0 && (
         <>

@@ -7,18 +7,18 @@ import {SEMINAR_LIMITS} from '@exhibition/rules/seminars';
 import {countCharacters, tidyText} from '@exhibition/rules/text';
 import IconButton from '../../../components/ui/IconButton';
 import Text from '../../../components/ui/Text';
+import useErrorText from '../../../hooks/useErrorText';
 import useLeaveGuard from '../../../hooks/useLeaveGuard';
 import {useAskQuestionMutation} from '../../../store/seminarQuestions';
 import {colors, radii, shadows, sizes, space} from '../../../theme';
 import MessageInput from '../../chat/composer/MessageInput';
-import useRefusalText from './useRefusalText';
 
 const max = SEMINAR_LIMITS.question;
 
 /** Stays, with its text, if the seminar ends or the server refuses while someone is typing. */
 export default function AskBar({seminar, onAsked}) {
   const {t} = useTranslation();
-  const refusalText = useRefusalText();
+  const {refusalText} = useErrorText();
   const [ask, {isLoading, error, reset}] = useAskQuestionMutation();
   const [typed, setTyped] = useState('');
   const [isFocused, setFocused] = useState(false);

@@ -9,10 +9,10 @@ import IconButton from '../../../components/ui/IconButton';
 import Tag from '../../../components/ui/Tag';
 import Text from '../../../components/ui/Text';
 import {toast} from '../../../components/ui/toast';
+import useErrorText from '../../../hooks/useErrorText';
 import useSession from '../../../hooks/useSession';
 import {useModerateQuestionMutation} from '../../../store/seminarQuestions';
 import {colors, radii, shadows, space} from '../../../theme';
-import useRefusalText from './useRefusalText';
 import VoteButton from './VoteButton';
 
 function Moderation({eventId, question, onRefused}) {
@@ -44,7 +44,7 @@ function Moderation({eventId, question, onRefused}) {
 /** Without a `question` it keeps the room that it had, so that the rows below it stay put. */
 function QuestionRow({eventId, question, isOpen, isHost}) {
   const {t} = useTranslation();
-  const refusalText = useRefusalText();
+  const {refusalText} = useErrorText();
   const userId = useSession().user?.id;
   const height = useRef(0);
   if (!question) {

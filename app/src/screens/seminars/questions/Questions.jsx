@@ -39,7 +39,7 @@ export default function Questions({seminar}) {
   function reorder(next) {
     setOrder(next);
     steady.release();
-    list.current.scrollToOffset({offset: 0, animated: false});
+    list.current?.scrollToOffset({offset: 0, animated: false});
   }
 
   const empty = (
