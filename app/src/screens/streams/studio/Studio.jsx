@@ -19,6 +19,7 @@ import Preview from './Preview';
 import RecordingTools from './RecordingTools';
 import StudioButtons from './StudioButtons';
 import useBroadcast from './useBroadcast';
+import useCameraGuard from './useCameraGuard';
 import useDevice from './useDevice';
 import useScreen, {canShareScreen} from './useScreen';
 import useStudio from './useStudio';
@@ -54,13 +55,15 @@ function useSources() {
     }
   }
 
-  return {source, choose, camera, microphone, track, inputs};
+  return {source, choose, camera, screen, microphone, track, inputs};
 }
 
 function Presenting({seminar}) {
   const {t} = useTranslation();
-  const {source, choose, camera, microphone, track, inputs} = useSources();
+  const {source, choose, camera, screen, microphone, track, inputs} =
+    useSources();
   const broadcast = useBroadcast(seminar, inputs);
+  useCameraGuard(broadcast, camera, screen);
   const {data: studio} = useStudio(seminar);
   const usesEncoder = source === 'encoder';
   const isLive = seminar.state === 'live';

@@ -1,16 +1,30 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 export const canShareScreen = () =>
   Boolean(navigator.mediaDevices?.getDisplayMedia);
 
-/** A shared screen's `track`. `share()` gives whether the person picked one. */
+/**
+ * A shared screen's `track`. `share()` gives whether the person picked one. `wasCut` says that it
+ * ended outside the page, by the browser's own button or with the shared window.
+ */
 export default function useScreen() {
   const [track, setTrack] = useState();
+  const [wasCut, setCut] = useState(false);
+  const isOpen = useRef();
+
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
 
   useEffect(() => {
     if (track) {
-      const forget = () => setTrack(undefined);
-      track.addEventListener('ended', forget);
+      track.addEventListener('ended', () => {
+        setTrack(undefined);
+        setCut(true);
+      });
       return () => track.stop();
     }
   }, [track]);
@@ -21,11 +35,16 @@ export default function useScreen() {
         video: {width: {max: 1920}, height: {max: 1080}, frameRate: 15},
       })
       .catch(() => undefined);
-    if (stream) {
-      setTrack(stream.getTracks()[0]);
+    const picked = stream?.getTracks()[0];
+    // The browser's chooser can outlast the studio.
+    if (!isOpen.current) {
+      picked?.stop();
+    } else if (picked) {
+      setTrack(picked);
+      setCut(false);
     }
-    return Boolean(stream);
+    return Boolean(picked);
   }
 
-  return {track, share, stop: () => setTrack(undefined)};
+  return {track, wasCut, share, stop: () => setTrack(undefined)};
 }
