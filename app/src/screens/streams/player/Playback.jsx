@@ -12,8 +12,8 @@ import StreamVideo from '../../../platform/StreamVideo';
 import {colors, space} from '../../../theme';
 import Frame from '../Frame';
 import Choices from './Choices';
+import useRecovery from './useRecovery';
 
-const RETRY_AFTER = 2 * SECOND;
 // About what a player has in hand. A host who only changes camera is back before it runs out.
 const UNNOTICED = 3 * SECOND;
 
@@ -31,35 +31,18 @@ export default function Playback({stream, chosen, onChoose, muted, onEnd}) {
   const {t, i18n} = useTranslation();
   const video = useRef(null);
   const position = useRef(0);
-  const [attempt, setAttempt] = useState({number: 0, hasFailed: false});
-  const [isRecovering, setRecovering] = useState(false);
   const choice = playbackChoice(stream, i18n.language, chosen);
   const source = useFileSource(playlistUrl(stream, choice));
   const isLive = stream.edition === 'live';
   const isOnline = useOnline();
   const isInterrupted = useLasting(isLive && !(stream.onAir && isOnline));
+  const {attempt, isRecovering, fail, playing} = useRecovery(isInterrupted);
   // A screen that another covers stays mounted, and must not go on talking.
   const isShown = useIsFocused() && source;
 
-  useEffect(() => {
-    if (attempt.hasFailed && !isInterrupted) {
-      // Spread out, since a whole audience fails at the same moment.
-      const timer = setTimeout(
-        () => setAttempt({number: attempt.number + 1, hasFailed: false}),
-        RETRY_AFTER * (0.5 + Math.random()),
-      );
-      return () => clearTimeout(timer);
-    }
-  }, [attempt, isInterrupted]);
-
-  function fail() {
-    setAttempt({number: attempt.number, hasFailed: true});
-    setRecovering(true);
-  }
-
   function advance(seconds) {
     position.current = seconds;
-    setRecovering(attempt.hasFailed);
+    playing();
   }
 
   const notice = (isInterrupted || isRecovering) && {
@@ -74,11 +57,7 @@ export default function Playback({stream, chosen, onChoose, muted, onEnd}) {
         {isShown && (
           <StreamVideo
             ref={video}
-            key={[
-              source.uri,
-              attempt.number,
-              !isLive && stream.captions,
-            ].join()}
+            key={[source.uri, attempt, !isLive && stream.captions].join()}
             uri={source.uri}
             startAt={isLive ? undefined : position.current}
             captions={choice.captions === 'off' ? undefined : choice.captions}
