@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import StackPage from '../../components/StackPage';
@@ -11,8 +12,10 @@ import DeviceCheck from './DeviceCheck';
 // Whoever walks in on this many starts muted.
 const CROWD = 4;
 
-function Visit({client, roomName, room}) {
+function Visit({client, roomName, room, onOutside}) {
   const state = useSyncExternalStore(client.subscribe, client.state);
+  const isOutside = state.status === 'outside';
+  useEffect(() => onOutside(isOutside), [onOutside, isOutside]);
   const View = ['inside', 'rejoining'].includes(state.status)
     ? Call
     : DeviceCheck;
@@ -23,15 +26,24 @@ function Visit({client, roomName, room}) {
 function WithClient({eventId, roomName, room}) {
   const [client, setClient] = useState();
   const [startsMuted] = useState(room.people >= CROWD);
+  const [isOutside, setOutside] = useState(true);
+  // A call goes on under another screen, but a camera that nobody sees must not stay on.
+  const needsDevices = useIsFocused() || !isOutside;
   useEffect(() => {
+    if (!needsDevices) {
+      return;
+    }
     const made = createRoomClient(eventId);
     made.devices.check({muted: startsMuted});
     setClient(made);
     return () => {
       made.close();
+      setClient(undefined);
     };
-  }, [eventId, startsMuted]);
-  return client ? <Visit {...{client, roomName, room}} /> : null;
+  }, [eventId, startsMuted, needsDevices]);
+  return client ? (
+    <Visit {...{client, roomName, room}} onOutside={setOutside} />
+  ) : null;
 }
 
 export default function Room({route: {params}}) {

@@ -102,3 +102,25 @@ test('a call that nobody answers leaves a note in the thread', async () => {
   await press('Leave');
   await see('Missed call from Zoë');
 });
+
+test('under another screen a call goes on, but the device check lets go of the camera', async () => {
+  const {show, staff} = await standAndVisitor();
+  const tracksAre = count =>
+    waitFor(() => expect(webrtc.tracks.size).toBe(count));
+  async function cover() {
+    openLink(`exhibition:/${show.path}/announcements`);
+    await see('No announcements yet');
+  }
+  await enterAs(staff);
+  await chooseFromMenu("Our stand's video room");
+  await tracksAre(2);
+  await cover();
+  await tracksAre(0);
+  await press('Back');
+  await tracksAre(2);
+
+  await press('Join');
+  await connectionsAre(2);
+  await cover();
+  expect([webrtc.tracks.size, webrtc.connections.size]).toEqual([2, 2]);
+});
