@@ -1,5 +1,6 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {isLive, opensAt, phaseAt} from '@exhibition/rules/events';
+import {dismissQuestion} from '../components/ui/confirm';
 import {AreasContext} from '../hooks/useAreas';
 import {CurrentEventContext} from '../hooks/useCurrentEvent';
 import useServerNow from '../hooks/useServerNow';
@@ -12,6 +13,8 @@ export default function EventFrame({event, children}) {
   useEventQuery({eventId: event.id}, {refetchOnMountOrArgChange: true});
   // Keeps the stored list current, since an offline launch goes by it.
   useEventsQuery();
+  // A sign-out or a revocation takes the screens away, and must take what they were asking too.
+  useEffect(() => dismissQuestion, []);
 
   const now = useServerNow([opensAt(event), event.startsAt, event.endsAt]);
   const phase = phaseAt(event, now);

@@ -38,6 +38,9 @@ const audience = createSlice({
       }
     },
 
+    questionsLeft(state, {payload: seminarId}) {
+      delete state.questions[seminarId];
+    },
     viewersCounted(state, {payload: {seminarId, count}}) {
       state.viewers[seminarId] = count;
     },
@@ -49,7 +52,8 @@ const audience = createSlice({
 });
 addSlice(audience);
 
-const {questionsHeard, questionsRead, viewersCounted} = audience.actions;
+const {questionsHeard, questionsRead, questionsLeft, viewersCounted} =
+  audience.actions;
 export const {selectQuestions, selectViewers} = audience.selectors;
 
 const heard = question =>
@@ -77,6 +81,11 @@ const questionsApi = api.injectEndpoints({
     questions: build.query({
       query: questionsPath,
       keepUnusedDataFor: 0,
+      // Nobody tells a closed screen that a question was hidden or deleted.
+      async onCacheEntryAdded({seminarId}, {dispatch, cacheEntryRemoved}) {
+        await cacheEntryRemoved;
+        dispatch(questionsLeft(seminarId));
+      },
       onQueryStarted({seminarId}, {dispatch, getState, queryFulfilled}) {
         const before = selectQuestions(getState(), seminarId);
         queryFulfilled.then(

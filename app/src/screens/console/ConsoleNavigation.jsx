@@ -6,6 +6,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {dismissQuestion} from '../../components/ui/confirm';
 import useDirection from '../../hooks/useDirection';
 import useSession from '../../hooks/useSession';
 import {lazyScreen} from '../../navigation/lazyScreen';
@@ -105,7 +106,10 @@ export default function ConsoleNavigation() {
   const [wantedPath, setWantedPath] = useState(currentPath);
   useEffect(
     () =>
-      session.onEnd(({chosen}) => setWantedPath(chosen ? ROOT : currentPath())),
+      session.onEnd(({chosen}) => {
+        dismissQuestion();
+        setWantedPath(chosen ? ROOT : currentPath());
+      }),
     [],
   );
 

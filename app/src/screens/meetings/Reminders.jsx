@@ -28,7 +28,7 @@ export default function Reminders() {
         at: toMillis(meeting.chosenSlot) - REMINDER_LEAD,
         title: t('meetings.reminder', {
           name: otherSide(meeting, userId).name,
-          time: time.format(meeting.chosenSlot, 'time'),
+          time: time.formatWithZone(meeting.chosenSlot, 'time'),
         }),
         body: meeting.topic,
         path: `/events/${eventId}/meetings/${meeting.id}`,

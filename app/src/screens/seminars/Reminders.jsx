@@ -25,7 +25,7 @@ export default function Reminders() {
         id: seminar.id,
         at: toMillis(seminar.startsAt) - REMINDER_LEAD,
         title: t('seminars.reminder', {
-          time: time.format(seminar.startsAt, 'time'),
+          time: time.formatWithZone(seminar.startsAt, 'time'),
         }),
         body: localised(seminar, 'title', time.language),
         path: `/events/${eventId}/seminars/${seminar.id}`,
