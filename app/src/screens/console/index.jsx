@@ -3,6 +3,7 @@ import {Provider} from 'react-redux';
 import AppFrame from '../../components/ui/AppFrame';
 import {startLanguage} from '../../services/language';
 import {store} from '../../store';
+import '../../store/consoleAccess';
 import {startStore} from '../../store/start';
 import ConsoleNavigation from './ConsoleNavigation';
 
