@@ -24,7 +24,8 @@ export default function DeleteDialog({onClose}) {
   return (
     <Dialog
       visible
-      onClose={onClose}
+      // A failure has nowhere else to show.
+      onClose={() => isLoading || onClose()}
       icon={TrashIcon}
       tone="danger"
       title={t('privacy.delete.title')}

@@ -35,7 +35,8 @@ function Hours({scope, days, ...series}) {
         options={options}
         onChange={setChosen}
       />
-      <QueryState query={query} skeleton="rows">
+      {/* One day's hours must not show under another's name while that loads. */}
+      <QueryState query={{...query, data: query.currentData}} skeleton="rows">
         {data => <Series data={data} by="hour" {...series} />}
       </QueryState>
     </>

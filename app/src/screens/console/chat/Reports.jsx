@@ -32,7 +32,7 @@ export default function Reports({event: {id: eventId}}) {
         }))}
       />
       <QueryState
-        query={query}
+        query={{...query, data: query.currentData}}
         skeleton="cards"
         isEmpty={({pages}) => pages[0].items.length === 0}
         empty={{

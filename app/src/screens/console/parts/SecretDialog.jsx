@@ -5,6 +5,8 @@ import KeyIcon from 'react-native-heroicons/outline/KeyIcon';
 import Button from '../../../components/ui/Button';
 import Dialog from '../../../components/ui/Dialog';
 import Text from '../../../components/ui/Text';
+import {toast} from '../../../components/ui/toast';
+import {copyText} from '../../../platform/clipboard';
 import {colors, radii, space} from '../../../theme';
 
 /** Shows a password or an unlock code that cannot be shown again. */
@@ -18,8 +20,11 @@ export default function SecretDialog({
   const secret = password ?? code;
 
   async function copy() {
-    await navigator.clipboard.writeText(secret);
-    setCopied(true);
+    if (await copyText(secret)) {
+      setCopied(true);
+    } else {
+      toast.info(t('app:streams.encoder.copyByHand'));
+    }
   }
 
   return (

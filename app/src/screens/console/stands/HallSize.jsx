@@ -7,6 +7,7 @@ import IconButton from '../../../components/ui/IconButton';
 import Text from '../../../components/ui/Text';
 import {toast} from '../../../components/ui/toast';
 import useErrorText from '../../../hooks/useErrorText';
+import useFormats from '../../../hooks/useFormats';
 import {useChangeEventMutation} from '../../../store/consoleEvents';
 import {space} from '../../../theme';
 import Row from '../parts/Row';
@@ -17,10 +18,17 @@ const LABELS = {
 };
 
 /** Adds or takes away a row or a column of the hall. */
-export default function HallSize({event: {id: eventId, hallLayout, version}}) {
+export default function HallSize({event}) {
   const {t} = useTranslation('console');
   const {errorText, problemText} = useErrorText();
-  const [change, {isLoading}] = useChangeEventMutation();
+  const {number} = useFormats();
+  const [change, {isLoading, data: saved}] = useChangeEventMutation();
+  // `event` is read again after a change, and the next press may come sooner than that.
+  const {
+    id: eventId,
+    hallLayout,
+    version,
+  } = saved?.version > event.version ? saved : event;
   const resize = (side, size) =>
     change({eventId, version, hallLayout: {...hallLayout, [side]: size}})
       .unwrap()
@@ -43,7 +51,7 @@ export default function HallSize({event: {id: eventId, hallLayout, version}}) {
               onPress={() => resize(side, size - 1)}
             />
             <Text variant="rowTitle" role="status">
-              {String(size)}
+              {number(size)}
             </Text>
             <IconButton
               variant="tonal"

@@ -11,6 +11,7 @@ import Pills from '../../../components/ui/Pills';
 import QueryState from '../../../components/ui/QueryState';
 import SearchBox from '../../../components/ui/SearchBox';
 import StatusPill from '../../../components/ui/StatusPill';
+import useFormats from '../../../hooks/useFormats';
 import {
   useAllStandsQuery,
   useDeleteStandMutation,
@@ -27,6 +28,7 @@ const PAGE_SIZE = 50;
 
 function StandTable({eventId, stands}) {
   const {t} = useTranslation('console');
+  const {number} = useFormats();
   const [deleteStand] = useDeleteStandMutation();
   const [wantedPage, setPage] = useState(0);
   const lastPage = Math.ceil(stands.length / PAGE_SIZE) - 1;
@@ -53,7 +55,7 @@ function StandTable({eventId, stands}) {
     {
       key: 'staffCount',
       title: t('stands.list.staff'),
-      render: ({staffCount}) => String(staffCount),
+      render: ({staffCount}) => number(staffCount),
     },
     {
       key: 'actions',
