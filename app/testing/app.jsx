@@ -1,10 +1,23 @@
 // Drives the whole app as a person would.
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import App from '../App';
 import {PASSWORD} from './server';
 
 export const see = async text => (await screen.findAllByText(text))[0];
+
+export const seeNo = text =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+
+/** Presses a control that is no button, such as a `radio` or a `checkbox`. */
+export const choose = async (role, name) =>
+  fireEvent.press(await screen.findByRole(role, {name}));
 
 /** Presses the topmost such button, and does not wait for what that starts. */
 export async function press(name) {

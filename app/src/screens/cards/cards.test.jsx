@@ -3,6 +3,7 @@ import {Linking} from 'react-native';
 import Share from 'react-native-share';
 import {camera} from 'react-native-vision-camera';
 import {
+  choose,
   chooseFromMenu,
   enterAs,
   launchApp,
@@ -10,6 +11,7 @@ import {
   press,
   quitApp,
   see,
+  seeNo,
   seeTabs,
   type,
 } from '../../../testing/app';
@@ -21,12 +23,6 @@ beforeEach(() => {
   camera.isAllowed = true;
   Share.open.mockClear();
 });
-
-const choose = async name =>
-  fireEvent.press(await screen.findByRole('radio', {name}));
-
-const seeNo = text =>
-  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 const codeOf = async (show, person) =>
   (await person.must('POST', `${show.path}/card/code`)).code;
@@ -109,7 +105,7 @@ test('the code on My card swaps, and its owner is told', async () => {
   goTo(show, 'networking');
   const code = (await see(/^[A-Z2-9]{5} [A-Z2-9]{5}$/)).props.children;
   await ben.must('POST', `${show.path}/swaps`, {code});
-  await choose('Contacts');
+  await choose('radio', 'Contacts');
   await see('Jürgen Groß');
   await press(/Notifications|Inbox/);
   await see(/Jürgen Groß scanned your code/);
@@ -147,13 +143,13 @@ test('a request can be declined, and a contact removed', async () => {
   await enterAs(ana);
   goTo(show, 'networking');
   await ben.must('POST', `${show.path}/swaps`, {toUserId: ana.id});
-  await choose('Scan/Swap (1)');
+  await choose('radio', 'Scan/Swap (1)');
   await press('Decline: Jürgen Groß');
   await seeNo('Requests for you');
   expect(await contactsOf(show, ben)).toEqual([]);
 
   await swap(show, ana, ben);
-  await choose('Contacts');
+  await choose('radio', 'Contacts');
   await press(/Jürgen Groß/);
   await press('Remove contact');
   await see('Remove Jürgen Groß?');
@@ -181,7 +177,7 @@ test("staff qualify a lead beside a colleague's change, and share the export", a
   await enterAs(staff);
   await chooseFromMenu('Leads');
   await press(/Jürgen Groß/);
-  await choose('5 of 5 stars');
+  await choose('radio', '5 of 5 stars');
   await staff.must('PATCH', `${staff.stand}/leads/${ben.id}`, {
     note: 'From a colleague',
   });

@@ -3,6 +3,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import Share from 'react-native-share';
 import {DAY, HOUR, MINUTE, instantsAt, toIso} from '@exhibition/rules/time';
 import {
+  choose,
   chooseFromMenu,
   enterAs,
   launchApp,
@@ -36,9 +37,6 @@ async function setUp() {
       person.must('POST', `${meetings}/${id}/${name}`, body),
   };
 }
-
-const choose = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, {name}));
 
 const spin = async (picker, date) =>
   fireEvent(await screen.findByTestId(picker), 'valueChange', {}, date);

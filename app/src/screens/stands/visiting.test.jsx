@@ -1,7 +1,8 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import Share from 'react-native-share';
 import {
+  choose,
   chooseFromMenu,
   enterAs,
   launchApp,
@@ -9,6 +10,7 @@ import {
   press,
   quitApp,
   see,
+  seeNo,
   signIn,
   type,
 } from '../../../testing/app';
@@ -19,10 +21,6 @@ import {storage} from '../../platform/storage';
 const world = withServer();
 const SEARCH = 'Search stands and products';
 
-const seeNo = text =>
-  waitFor(() => expect(screen.queryByText(text)).toBeNull());
-const choose = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, {name}));
 const storedUnder = async name =>
   (await storage.getAllKeys()).filter(key => key.includes(name));
 

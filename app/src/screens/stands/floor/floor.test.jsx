@@ -5,6 +5,7 @@ import {AccessibilityInfo, AppState} from 'react-native';
 import {postMessage} from 'react-native-webview';
 import {encode} from '@exhibition/hall/protocol.js';
 import {
+  choose,
   enterAs,
   launchApp,
   press,
@@ -45,9 +46,6 @@ const wasSent = (message, fields) =>
         .findLast(sent => sent.type === message),
     ).toMatchObject(fields),
   );
-
-const choose = async name =>
-  fireEvent.press(await screen.findByRole('radio', {name}));
 
 async function enterHall() {
   const show = await world.createShow();
@@ -140,7 +138,7 @@ test.each([
   await see('2 stands');
   expect(screen.queryByLabelText(HALL)).toBeNull();
 
-  await choose('3D');
+  await choose('radio', '3D');
   await pageNamed(HALL);
   quitApp();
   launchApp();
