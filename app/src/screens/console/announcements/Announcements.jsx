@@ -15,9 +15,9 @@ import {
   useAnnouncementsQuery,
   useWithdrawAnnouncementMutation,
 } from '../../../store/announcements';
+import DeleteButton from '../parts/DeleteButton';
 import Page from '../parts/Page';
 import Row from '../parts/Row';
-import DeleteButton from '../stands/DeleteButton';
 import AnnouncementSheet from './AnnouncementSheet';
 
 function Sent({event, announcement, onCorrect}) {

@@ -23,10 +23,10 @@ import StatePill from '../../seminars/parts/StatePill';
 import {byDay} from '../../seminars/schedule/days';
 import useSeminars from '../../seminars/useSeminars';
 import RecordingTools from '../../streams/studio/RecordingTools';
+import DeleteButton from '../parts/DeleteButton';
 import Page from '../parts/Page';
 import Row from '../parts/Row';
 import Table from '../parts/Table';
-import DeleteButton from '../stands/DeleteButton';
 import SeminarSheet from './SeminarSheet';
 
 // The console holds no socket, and hosts start and stop elsewhere.

@@ -12,11 +12,11 @@ import QueryState from '../../../components/ui/QueryState';
 import Tag from '../../../components/ui/Tag';
 import {useDeleteCategoryMutation} from '../../../store/consoleStands';
 import {useCategoriesQuery} from '../../../store/standEditor';
+import DeleteButton from '../parts/DeleteButton';
 import Page from '../parts/Page';
 import Row from '../parts/Row';
 import Table from '../parts/Table';
 import CategorySheet from './CategorySheet';
-import DeleteButton from './DeleteButton';
 
 export default function Categories({event}) {
   const {t} = useTranslation('console');

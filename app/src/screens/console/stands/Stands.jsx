@@ -16,11 +16,11 @@ import {
   useAllStandsQuery,
   useDeleteStandMutation,
 } from '../../../store/consoleStands';
+import DeleteButton from '../parts/DeleteButton';
 import Page from '../parts/Page';
 import Pager from '../parts/Pager';
 import Row from '../parts/Row';
 import Table from '../parts/Table';
-import DeleteButton from './DeleteButton';
 import UnpublishButton from './UnpublishButton';
 import {VIEWS} from './views';
 

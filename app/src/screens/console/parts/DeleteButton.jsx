@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import IconButton from '../../../components/ui/IconButton';
-import useConfirmed from '../parts/useConfirmed';
+import useConfirmed from './useConfirmed';
 
 /** Says the `effect` of deleting `name`, and then starts the mutation `onDelete`. */
 export default function DeleteButton({name, effect, onDelete}) {
