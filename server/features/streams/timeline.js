@@ -10,7 +10,7 @@ const emptyTimeline = () => ({
 });
 
 /** Adds a stored row. A segment knows its `take`, and a take its `first` and `last` segment. */
-export function extend(timeline, {number, ends, file, parts, take}) {
+function extend(timeline, {number, ends, file, parts, take}) {
   const {segments, takes, peaks} = timeline;
   const segment = {number, file, parts, starts: timeline.ends, ends};
   if (take) {

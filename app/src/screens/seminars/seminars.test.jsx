@@ -1,7 +1,8 @@
 import {tray} from '@notifee/react-native';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {DAY, HOUR, MINUTE, dayOf, toIso} from '@exhibition/rules/time';
 import {
+  choose,
   enterAs,
   launchApp,
   openLink,
@@ -29,9 +30,6 @@ const schedule = (show, start, fields) =>
 
 const open = (show, path) =>
   openLink(`exhibition://${show.path.slice(1)}/${path}`);
-
-const choose = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, {name}));
 
 test('a seminar is listed under the day of the zone in which it is shown', () => {
   const seminars = [{startsAt: '2027-05-18T17:00Z'}];
