@@ -147,7 +147,7 @@ journey(
     });
     await see(phone, 'Aiko Tanaka');
     await check(phone, 'list-arabic');
-    await pressButton(phone, /^Aiko Tanaka/);
+    await pressButton(phone, /Aiko Tanaka/);
     const log = phone.getByRole('log');
     const [theirs, own] = await Promise.all(
       [/مسقط/, /عشرة/].map(text => log.getByText(text).boundingBox()),

@@ -12,6 +12,7 @@ import {PASSWORD} from './server';
 
 export const see = async text => (await screen.findAllByText(text))[0];
 
+// By count: a failed expectation of an element would print its whole tree at every try.
 export const seeNo = text =>
   waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 

@@ -44,8 +44,8 @@ export async function signInFirstTime(page, email, issued, chosen) {
 export async function createEvent(page, {name, zone, start, end, status}) {
   await press(page, 'New event');
   await page.getByLabel('Event name').fill(name);
-  const zoneName = zone.replaceAll('_', ' ');
-  await choose(page, 'Time zone', zoneName, zoneName.split('/').at(-1));
+  const city = zone.split('/').at(-1).replaceAll('_', ' ');
+  await choose(page, 'Time zone', city, city);
   await page.getByLabel('Start', {exact: true}).fill(start);
   await page.getByLabel('End', {exact: true}).fill(end);
   if (status) {

@@ -8,6 +8,7 @@ import {
   press,
   quitApp,
   see,
+  seeNo,
   seeTabs,
   signIn,
 } from '../../../testing/app';
@@ -82,7 +83,7 @@ test("the banner follows the server's clock and the organiser's changes", async 
   await see(/Event not live.*start on/);
 
   act(() => clock.set(startsAt - 50));
-  await waitFor(() => expect(screen.queryByText(/Event not live/)).toBeNull());
+  await seeNo(/Event not live/);
 });
 
 test('a launch offline opens the hall and says so', async () => {
@@ -93,5 +94,5 @@ test('a launch offline opens the hall and says so', async () => {
   await see('Spring Fair');
   await see(/^Offline/);
   world.goOnline();
-  await waitFor(() => expect(screen.queryByText(/^Offline/)).toBeNull());
+  await seeNo(/^Offline/);
 });

@@ -86,7 +86,7 @@ test('bad text is named beside its field, also under another language', async ()
 
   await see('Enter a colour such as #1F6FEB.');
   await see('Enter an https link, such as example.com/video.');
-  await see('2001/2000');
+  await see('2,001/2,000');
   expect(typed('Description (日本語)')).toHaveLength(2001);
 });
 
