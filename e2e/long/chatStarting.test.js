@@ -1,4 +1,4 @@
-import {cardShow} from '../server/testing/cards.js';
+import {cardShow} from '../../server/testing/cards.js';
 import {
   openAs,
   openChat,
@@ -6,8 +6,8 @@ import {
   readReply,
   seeMark,
   sendMessage,
-} from './steps/chat.js';
-import {assertAccessible, journey, see} from './support/index.js';
+} from '../steps/chat.js';
+import {assertAccessible, journey, see} from '../support/index.js';
 
 journey(
   'a question from a product’s bar is queued offline with its product',

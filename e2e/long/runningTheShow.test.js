@@ -1,5 +1,5 @@
-import {PASSWORD, createShow} from '../server/testing/show.js';
-import {answer, choose, goTo, press} from './steps/console.js';
+import {PASSWORD, createShow} from '../../server/testing/show.js';
+import {answer, choose, goTo, press} from '../steps/console.js';
 import {
   assertAccessible,
   journey,
@@ -7,7 +7,7 @@ import {
   see,
   seeNo,
   signIn,
-} from './support/index.js';
+} from '../support/index.js';
 
 journey(
   'an organiser announces, rearranges, unpublishes and closes, and a visitor follows',

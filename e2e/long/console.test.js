@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import {after} from 'node:test';
 import iconv from 'iconv-lite';
-import {startMailbox} from '../server/testing/mailbox.js';
+import {startMailbox} from '../../server/testing/mailbox.js';
 import {
   PASSWORD,
   createShow,
   signIn as signInByApi,
-} from '../server/testing/show.js';
+} from '../../server/testing/show.js';
 import {
   answer,
   applyImport,
@@ -19,7 +19,7 @@ import {
   issueCredentials,
   press,
   signInFirstTime,
-} from './steps/console.js';
+} from '../steps/console.js';
 import {
   assertAccessible,
   journey,
@@ -27,7 +27,7 @@ import {
   see,
   seeNo,
   signIn,
-} from './support/index.js';
+} from '../support/index.js';
 
 const mailbox = await startMailbox();
 after(mailbox.close);

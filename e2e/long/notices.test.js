@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
-import {PASSWORD, createShow} from '../server/testing/show.js';
-import {answer, goTo, press} from './steps/console.js';
+import {PASSWORD, createShow} from '../../server/testing/show.js';
+import {answer, goTo, press} from '../steps/console.js';
 import {
   assertAccessible,
   journey,
   screenshot,
   see,
   signIn,
-} from './support/index.js';
+} from '../support/index.js';
 
 async function chatWithStand(server) {
   const show = await createShow(server, {name: 'Spring Fair'});

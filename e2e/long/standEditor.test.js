@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import sharp from 'sharp';
-import {PASSWORD, createShow} from '../server/testing/show.js';
-import {PDF, plainPicture, readFile} from '../server/testing/uploads.js';
-import {answer, choose, goTo, press} from './steps/console.js';
+import {PASSWORD, createShow} from '../../server/testing/show.js';
+import {PDF, plainPicture, readFile} from '../../server/testing/uploads.js';
+import {answer, choose, goTo, press} from '../steps/console.js';
 import {
   attach,
   editAndPublish,
@@ -11,14 +11,14 @@ import {
   pick,
   pngFile,
   upload,
-} from './steps/stands.js';
+} from '../steps/stands.js';
 import {
   assertAccessible,
   journey,
   see,
   seeNo,
   signIn,
-} from './support/index.js';
+} from '../support/index.js';
 
 const DESK = {viewport: 'desk'};
 

@@ -9,9 +9,9 @@ import {
   readReply,
   seeMark,
   sendMessage,
-} from './steps/chat.js';
-import {DESK, PHONE, check, standChat} from './steps/standChat.js';
-import {journey, see, seeNo} from './support/index.js';
+} from '../steps/chat.js';
+import {DESK, PHONE, check, standChat} from '../steps/standChat.js';
+import {journey, see, seeNo} from '../support/index.js';
 
 journey(
   'two tabs share one outbox and one read mark',
