@@ -1,5 +1,5 @@
 // The figures, and the hours and days in which they are counted.
-import {calendarDate, choice, id, shape} from './schema.js';
+import {calendarDate, choice, id, language, shape} from './schema.js';
 import {
   HOUR,
   MINUTE,
@@ -36,6 +36,12 @@ export const statsInput = shape({
   by: choice(SPANS),
   day: calendarDate(),
   exhibitorId: id(),
+});
+
+/** `language` is that of the headings. */
+export const statsFileInput = shape({
+  ...statsInput.fields,
+  language: language(),
 });
 
 /** Every zone's offset, and every change of it, is a multiple of this. */

@@ -124,6 +124,10 @@ export const zoneLabel = (instant, zone, language) =>
     .filter(Boolean)
     .join(COMMAS[language] ?? ', ');
 
+/** `2027-05-18 19:00 (Berlin, UTC+2)`: the year comes first, so that a spreadsheet sorts it. */
+export const sortableInZone = (instant, zone, language) =>
+  `${wallClock(instant, zone).replace('T', ' ')} (${zoneLabel(instant, zone, language)})`;
+
 /** `18 May 2027, 19:00 (Berlin, UTC+2)`, for text that is read away from the app. */
 export const formatInZone = (instant, reader, style) =>
   `${formatInstant(instant, reader, style)} (${zoneLabel(instant, reader.zone, reader.language)})`;

@@ -20,11 +20,11 @@ const texts = i18next.createInstance().use({
 texts.init({
   initAsync: false,
   resources: Object.fromEntries(
-    LANGUAGES.map(language => [
-      language,
+    LANGUAGES.map(language => {
       // Exports name their columns as the screens do.
-      {mail: read(language, 'mail'), app: {cards: read(language, 'app').cards}},
-    ]),
+      const {cards, stats} = read(language, 'app');
+      return [language, {mail: read(language, 'mail'), app: {cards, stats}}];
+    }),
   ),
   defaultNS: 'mail',
   fallbackLng: DEFAULT_LANGUAGE,

@@ -1,7 +1,7 @@
 // The columns of exports. A reader gets their own language and zone. A program, which names
 // neither, gets headings and values that never change, so that a saved mapping keeps working.
 import {withoutDirectionMarks} from '@exhibition/rules/cards';
-import {wallClock, zoneLabel} from '@exhibition/rules/time';
+import {sortableInZone} from '@exhibition/rules/time';
 import {mailTexts} from '../../core/mail/texts.js';
 
 const names = items => items.map(({name}) => name).join('; ');
@@ -74,10 +74,6 @@ const LEAD_COLUMNS = [
   ['Team note', 'app:cards.lead.field.note', lead => lead.note],
 ];
 
-/** The year comes first in every language, so that a spreadsheet sorts times in order. */
-const timeIn = (instant, zone, language) =>
-  `${wallClock(instant, zone).replace('T', ' ')} (${zoneLabel(instant, zone, language)})`;
-
 function wordingFor({language, zone}) {
   const translate = language && mailTexts(language);
   // Thousands of rows ask for the same few words.
@@ -90,7 +86,7 @@ function wordingFor({language, zone}) {
       return words.get(key);
     },
     time: instant =>
-      instant && zone ? timeIn(instant, zone, language) : instant,
+      instant && zone ? sortableInZone(instant, zone, language) : instant,
   };
 }
 

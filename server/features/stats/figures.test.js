@@ -298,6 +298,13 @@ test('stands and products are ranked and exported, and a deleted stand counts no
     ],
   );
   assert.equal((await csv('stats.csv'))[0]['Unique visitors'], '2');
+  const [inGerman] = await csv('stats.csv?by=hour&language=de');
+  assert.deepEqual(Object.keys(inGerman).slice(0, 3), [
+    'UTC',
+    'Stunde',
+    'Besuche',
+  ]);
+  assert.match(inGerman.Stunde, /^\d{4}-\d\d-\d\d 00:00 \(.*UTC.*\)$/);
 
   await db
     .deleteFrom('exhibitors')

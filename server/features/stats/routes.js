@@ -1,6 +1,4 @@
-import {withoutDirectionMarks} from '@exhibition/rules/cards';
-import {FIGURES, statsInput} from '@exhibition/rules/stats';
-import {offsetLabel, wallClock} from '@exhibition/rules/time';
+import {FIGURES, statsFileInput, statsInput} from '@exhibition/rules/stats';
 import {batchInput} from '@exhibition/rules/visits';
 import {
   anyRecord,
@@ -13,6 +11,7 @@ import {
   yesNo,
 } from '../../core/replies.js';
 import {route} from '../../core/routes.js';
+import {standTable, timeTable, visitorTable} from './tables.js';
 
 const STATS = '/events/:eventId/stats';
 
@@ -39,26 +38,7 @@ const view = page(record({start: text, ...figures}), {
   visitorCount: count,
 });
 
-// In English, as in every export, so that a saved spreadsheet keeps working.
-const HEADINGS = {
-  visits: 'Visits',
-  uniqueVisitors: 'Unique visitors',
-  cardSwaps: 'Card swaps',
-  chatsStarted: 'Chats started',
-  productViews: 'Product views',
-  seminarAttendance: 'Seminar attendance',
-  downloads: 'Downloads',
-};
-
-const figureTable = (headings, items, cellsOf) => [
-  [...headings, ...FIGURES.map(figure => HEADINGS[figure])],
-  ...items.map(item => [
-    ...cellsOf(item),
-    ...FIGURES.map(figure => item[figure]),
-  ]),
-];
-
-const forReaders = {access: 'invitee', query: statsInput};
+const asFile = {query: statsFileInput, produces: 'text/csv'};
 
 export const statsRoutes = ({stats}) => [
   route(
@@ -73,7 +53,8 @@ export const statsRoutes = ({stats}) => [
   route(
     `GET ${STATS}`,
     {
-      ...forReaders,
+      access: 'invitee',
+      query: statsInput,
       summary: "Read your stand's figures, or as an organiser any",
       reply: view,
     },
@@ -82,38 +63,32 @@ export const statsRoutes = ({stats}) => [
   route(
     `GET ${STATS}.csv`,
     {
-      ...forReaders,
+      access: 'invitee',
       summary: 'Download those figures by day or hour',
-      produces: 'text/csv',
+      ...asFile,
     },
     async ({caller, query}, reply) => {
-      const {timezone} = caller.event;
-      const table = figureTable(
-        ['Start', 'Event time', 'Offset'],
-        await stats.itemsToExport(caller, query),
-        ({start}) => [
-          start,
-          wallClock(start, timezone).replace('T', ' '),
-          offsetLabel(start, timezone),
-        ],
+      const items = await stats.itemsToExport(caller, query);
+      return sendCsv(
+        reply,
+        'stats.csv',
+        timeTable(items, query, caller.event.timezone),
       );
-      return sendCsv(reply, 'stats.csv', table);
     },
   ),
   route(
     `GET ${STATS}/visitors.csv`,
     {
-      ...forReaders,
+      access: 'invitee',
       summary: 'Download the visitors who agreed to be named',
-      produces: 'text/csv',
+      ...asFile,
     },
     async ({caller, query}, reply) =>
-      sendCsv(reply, 'visitors.csv', [
-        ['Name', 'Job title', 'Company'],
-        ...(await stats.visitors(caller, query)).map(({name, title, company}) =>
-          [name, title, company].map(withoutDirectionMarks),
-        ),
-      ]),
+      sendCsv(
+        reply,
+        'visitors.csv',
+        visitorTable(await stats.visitors(caller, query), query),
+      ),
   ),
   route(
     `GET ${STATS}/stands`,
@@ -129,15 +104,13 @@ export const statsRoutes = ({stats}) => [
     {
       access: 'organiser',
       summary: "Download every stand's totals",
-      produces: 'text/csv',
+      ...asFile,
     },
-    async ({caller}, reply) =>
+    async ({caller, query}, reply) =>
       sendCsv(
         reply,
         'stands.csv',
-        figureTable(['Stand'], await stats.standsToExport(caller), row => [
-          row.companyName,
-        ]),
+        standTable(await stats.standsToExport(caller), query),
       ),
   ),
 ];

@@ -10,7 +10,7 @@ export default function ExportButton({
   path,
   name,
 }) {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const {save, saving} = useDownload();
   return (
     <Button
@@ -20,7 +20,11 @@ export default function ExportButton({
       label={t('stats.export')}
       busy={Boolean(saving)}
       onPress={() =>
-        save({url: statsPath(eventId) + path, params, name: `${name}.csv`})
+        save({
+          url: statsPath(eventId) + path,
+          params: {...params, language: i18n.language},
+          name: `${name}.csv`,
+        })
       }
     />
   );
