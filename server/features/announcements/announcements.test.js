@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {MINUTE} from '@exhibition/rules/time';
 import {startTestServer} from '../../testing/server.js';
 import {createShow} from '../../testing/show.js';
 
@@ -35,6 +36,24 @@ test('an announcement reaches its role, live and later, and nobody else', async 
   assert.deepEqual(await titles(staff), ['Welcome', 'Build-up ends at six']);
   assert.deepEqual(await titles(show.organiser), await titles(staff));
   assert.equal((await listOf(visitor))[0].translations.de.title, 'Willkommen');
+});
+
+test('sent again after a lost reply, it is stored and told once', async t => {
+  const {show, send, listOf} = await newShow();
+  const socket = await show.socket(await show.join('visitor'));
+  t.after(() => socket.close());
+  const words = {title: 'Lunch', translations: {de: {title: 'Mittag'}}};
+  const [heard, first] = await Promise.all([
+    socket.next('announcement:new'),
+    send(words),
+  ]);
+  const heardNext = socket.next('announcement:new');
+  assert.deepEqual([heard.id, (await send(words)).id], [first.id, first.id]);
+
+  server.advance(5 * MINUTE);
+  const reminder = await send(words);
+  assert.equal((await heardNext).id, reminder.id);
+  assert.equal((await listOf(show.organiser)).length, 2);
 });
 
 test('reading is personal, and a correction does not make it unread', async () => {

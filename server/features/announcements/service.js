@@ -1,8 +1,10 @@
 // An announcement is one row, whoever it is for. Only reading one adds a row for a person.
 import {randomUUID} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
 import {ANNOUNCEMENT_LIMITS, isFor} from '@exhibition/rules/announcements';
 import {invalidField} from '@exhibition/rules/errors';
 import {ROLES} from '@exhibition/rules/invitations';
+import {MINUTE, toMillis} from '@exhibition/rules/time';
 import {emitInSlices} from '../../core/crowds.js';
 import {lockRow} from '../../core/database.js';
 import {rooms} from '../../core/realtime.js';
@@ -30,6 +32,14 @@ async function allOf(trx, eventId) {
   return rows.map(fromRow);
 }
 
+const RESENT_WITHIN = 5 * MINUTE;
+
+/** An organiser whose reply was lost presses Send again, and the show must not hear it twice. */
+const isRepeat = (words, latest, now) =>
+  latest &&
+  now - toMillis(latest.at) < RESENT_WITHIN &&
+  isDeepStrictEqual({...latest, ...words}, latest);
+
 export function createAnnouncements({db, clock, bus, caches, jobs, realtime}) {
   const lists = caches.create('announcements', eventId => allOf(db, eventId));
 
@@ -47,14 +57,18 @@ export function createAnnouncements({db, clock, bus, caches, jobs, realtime}) {
     }),
   );
 
-  /** `work(trx, announcements)` gives the announcement that readers are then told of as `name`. */
+  /** `work(trx, announcements)` gives one of them, or news that readers are then told of as `name`. */
   async function change({eventId}, name, work) {
+    let before;
     const announcement = await db.transaction().execute(async trx => {
       found(await lockRow(trx, 'events', eventId));
-      return work(trx, await allOf(trx, eventId));
+      before = await allOf(trx, eventId);
+      return work(trx, before);
     });
-    lists.invalidate([eventId]);
-    bus.publish('announcement', {eventId, name, announcement});
+    if (!before.includes(announcement)) {
+      lists.invalidate([eventId]);
+      bus.publish('announcement', {eventId, name, announcement});
+    }
     return announcement;
   }
 
@@ -77,16 +91,17 @@ export function createAnnouncements({db, clock, bus, caches, jobs, realtime}) {
 
     create: (caller, {audience = 'all', title, text = '', translations = {}}) =>
       change(caller, 'announcement:new', async (trx, announcements) => {
+        const words = {audience, title, text, translations};
+        if (isRepeat(words, announcements[0], clock.now())) {
+          return announcements[0];
+        }
         const max = ANNOUNCEMENT_LIMITS.perEvent;
         if (announcements.length >= max) {
           throw invalidField('title', 'too_many', {max});
         }
         const announcement = {
           id: randomUUID(),
-          audience,
-          title,
-          text,
-          translations,
+          ...words,
           version: 1,
           at: clock.iso(),
         };
