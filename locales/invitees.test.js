@@ -3,7 +3,11 @@ import {test} from 'node:test';
 import {LANGUAGES, LANGUAGE_NAMES} from '@exhibition/rules/languages';
 import {readJson} from '../scripts/lib/files.js';
 import {findTable} from '../server/features/events/import/columns.js';
-import {fieldOfHeading, languageOfWord, roleOfWord} from '../server/features/events/import/vocabulary.js';
+import {
+  fieldOfHeading,
+  languageOfWord,
+  roleOfWord,
+} from '../server/features/events/import/vocabulary.js';
 
 const read = (language, file) =>
   readJson(new URL(`${language}/${file}.json`, import.meta.url));
@@ -22,7 +26,10 @@ for (const language of LANGUAGES) {
     const vocabulary = read(language, 'invitees');
     for (const [section, meaningOf] of Object.entries(MEANINGS)) {
       const groups = vocabulary[section];
-      assert.deepEqual(Object.keys(groups), Object.keys(read('en', 'invitees')[section]));
+      assert.deepEqual(
+        Object.keys(groups),
+        Object.keys(read('en', 'invitees')[section]),
+      );
       for (const [meaning, words] of Object.entries(groups)) {
         words.forEach(word => assert.equal(meaningOf(word), meaning, word));
       }
@@ -36,7 +43,10 @@ for (const language of LANGUAGES) {
       assert.equal(fieldOfHeading(invitee[field]), field, invitee[field]);
     }
     // Some languages have one word for a name and a first name.
-    assert.match(fieldOfHeading(invitee.name) ?? invitee.name, /^(name|firstName)$/);
+    assert.match(
+      fieldOfHeading(invitee.name) ?? invitee.name,
+      /^(name|firstName)$/,
+    );
     for (const name of ['visitor', 'exhibitor', 'organiser']) {
       assert.equal(roleOfWord(role[name]), name, role[name]);
     }
@@ -50,6 +60,10 @@ test('the plain word for a name is the half that the other column lacks', () => 
     ['E-mail', 'Nome', 'Cognome'],
     ['Courriel', 'Prénom', 'Nom'],
   ]) {
-    assert.deepEqual(fieldsUnder(headings, cells), ['email', 'firstName', 'lastName']);
+    assert.deepEqual(fieldsUnder(headings, cells), [
+      'email',
+      'firstName',
+      'lastName',
+    ]);
   }
 });
