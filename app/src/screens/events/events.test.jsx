@@ -1,5 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {DAY, HOUR, toIso} from '@exhibition/rules/time';
+import {DAY, HOUR, MINUTE, toIso} from '@exhibition/rules/time';
 import {
   chooseFromMenu,
   enterAs,
@@ -82,8 +82,13 @@ test("the banner follows the server's clock and the organiser's changes", async 
   await show.organiser.must('PATCH', show.path, {startsAt: toIso(startsAt)});
   await see(/Event not live.*start on/);
 
-  act(() => clock.set(startsAt - 50));
-  await seeNo(/Event not live/);
+  // A reply that was still on its way sets the clock back, so it is set at every try.
+  await waitFor(() => {
+    if (clock.now() < startsAt - MINUTE) {
+      act(() => clock.set(startsAt - 50));
+    }
+    expect(screen.queryAllByText(/Event not live/).length).toBe(0);
+  });
 });
 
 test('a launch offline opens the hall and says so', async () => {
