@@ -6,7 +6,7 @@ const {launchServer, createShow, newAdmin} = global.serverTesting;
 
 export const {PASSWORD} = global.serverTesting;
 
-function setSignal(hasSignal) {
+export function setSignal(hasSignal) {
   device.hasSignal = hasSignal;
   DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {
     type: hasSignal ? 'wifi' : 'none',

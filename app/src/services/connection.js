@@ -8,10 +8,12 @@ import {createEmitter} from './emitter';
 const events = createEmitter();
 let online = true;
 let watching = false;
+let changes = 0;
 
 function setOnline(value) {
   if (online !== value) {
     online = value;
+    changes += 1;
     events.emit('change', online);
   }
 }
@@ -20,6 +22,16 @@ export const connection = {
   isOnline: () => online,
   onChange: listener => events.on('change', listener),
   confirm: () => setOnline(true),
+
+  /**
+   * Call before asking, and call what it gives on an answer. One that was on its way while the
+   * link went down may be the last to arrive, so it only raises a doubt.
+   */
+  awaitAnswer() {
+    const before = changes;
+    return () =>
+      online || changes === before ? connection.confirm() : connection.doubt();
+  },
 
   doubt() {
     if (watching) {

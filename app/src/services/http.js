@@ -46,7 +46,7 @@ async function asFailure(error) {
     const {status} = error.response;
     const body = await bodyOf(error.response);
     if (typeof body?.error === 'string') {
-      connection.confirm();
+      error.config.onAnswer();
       return {...body, status};
     }
     // Only a proxy refuses without a code, and only its size limit is worth naming.
@@ -81,6 +81,7 @@ http.interceptors.request.use(async config => {
     requireOwner(config);
     config.headers.Authorization = `Bearer ${config.token}`;
   }
+  config.onAnswer = connection.awaitAnswer();
   return config;
 });
 
@@ -106,7 +107,7 @@ axiosRetry(http, {
 
 http.interceptors.response.use(
   response => {
-    connection.confirm();
+    response.config.onAnswer();
     requireOwner(response.config);
     return response;
   },

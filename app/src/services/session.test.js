@@ -1,6 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 import {device} from '../../testing/device';
-import {PASSWORD, withServer} from '../../testing/server';
+import {PASSWORD, setSignal, withServer} from '../../testing/server';
 import {
   openEvent,
   signInAs,
@@ -9,6 +9,7 @@ import {
   stopServices,
 } from '../../testing/services';
 import {storage} from '../platform/storage';
+import {connection} from './connection';
 import {http} from './http';
 import {session} from './session';
 import {countUnsent, declareCached, declareOwned} from './stored';
@@ -151,4 +152,21 @@ test('changing the password keeps this device signed in and connected', async ()
   });
   await socketConnected();
   expect((await http.get('/me')).data.id).toBe(visitor.id);
+});
+
+test('an answer that was on its way when the signal went does not mean online', async () => {
+  let release;
+  world.link.disturb(ME, {until: new Promise(resolve => (release = resolve))});
+  const asked = world.link.count(ME);
+  const late = http.get('/me');
+  await waitFor(() => expect(world.link.count(ME)).toBeGreaterThan(asked));
+  setSignal(false);
+  await waitFor(() => expect(connection.isOnline()).toBe(false));
+  release();
+  await late;
+  expect(connection.isOnline()).toBe(false);
+
+  // As with a server on this machine, which needs no signal.
+  await http.get('/me');
+  expect(connection.isOnline()).toBe(true);
 });
