@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import {after} from 'node:test';
-import {startMailbox} from '../server/testing/mailbox.js';
-import {PASSWORD, createShow} from '../server/testing/show.js';
+import {startMailbox} from '../../server/testing/mailbox.js';
+import {PASSWORD, createShow} from '../../server/testing/show.js';
 import {
   assertAccessible,
   journey,
   see,
   seeNo,
   signIn,
-} from './support/index.js';
+} from '../support/index.js';
 
 const mailbox = await startMailbox();
 after(mailbox.close);

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import {readSheet} from 'read-excel-file/node';
-import {cardShow} from '../server/testing/cards.js';
-import {button, downloadBy, showSection} from './steps/cards.js';
-import {openAs} from './steps/chat.js';
-import {field, pngFile, upload} from './steps/stands.js';
+import {cardShow} from '../../server/testing/cards.js';
+import {button, downloadBy, showSection} from '../steps/cards.js';
+import {openAs} from '../steps/chat.js';
+import {field, pngFile, upload} from '../steps/stands.js';
 import {
   assertAccessible,
   journey,
   screenshot,
   see,
   seeNo,
-} from './support/index.js';
+} from '../support/index.js';
 
 const JURGEN = {
   title: 'Head of Purchasing',

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {MB} from '@exhibition/rules/limits';
-import {PDF, plainPicture} from '../server/testing/uploads.js';
+import {PDF, plainPicture} from '../../server/testing/uploads.js';
 import {
   attach,
   composer,
@@ -11,9 +11,9 @@ import {
   readReply,
   seeMark,
   sendMessage,
-} from './steps/chat.js';
-import {DESK, PHONE, check, standChat} from './steps/standChat.js';
-import {journey, screenshot, see} from './support/index.js';
+} from '../steps/chat.js';
+import {DESK, PHONE, check, standChat} from '../steps/standChat.js';
+import {journey, screenshot, see} from '../support/index.js';
 
 const choose = (page, name) => page.getByRole('radio', {name}).click();
 

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
-import {liveSeminar} from '../server/testing/seminars.js';
-import {PASSWORD, createShow} from '../server/testing/show.js';
-import {choose, downloadOf, press} from './steps/console.js';
+import {liveSeminar} from '../../server/testing/seminars.js';
+import {PASSWORD, createShow} from '../../server/testing/show.js';
+import {choose, downloadOf, press} from '../steps/console.js';
 import {
   assertAccessible,
   journey,
   see,
   seeNo,
   signIn,
-} from './support/index.js';
+} from '../support/index.js';
 
 const TITLE = 'Light for small rooms';
 

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
-import {buildApp} from '../server/app.js';
-import {readConfig} from '../server/config.js';
-import {PASSWORD, createShow} from '../server/testing/show.js';
-import {PDF, uploadSample} from '../server/testing/uploads.js';
+import {buildApp} from '../../server/app.js';
+import {readConfig} from '../../server/config.js';
+import {PASSWORD, createShow} from '../../server/testing/show.js';
+import {PDF, uploadSample} from '../../server/testing/uploads.js';
 import {
   assertAccessible,
   journey,
   see,
   seeNo,
   signIn,
-} from './support/index.js';
+} from '../support/index.js';
 
 const press = (page, name) =>
   page.getByRole('button', {name, exact: true}).first().click();

@@ -8,17 +8,17 @@ import {
   offsetMinutes,
   toIso,
 } from '@exhibition/rules/time';
-import {entriesIn, meetingShow} from '../server/testing/meetings.js';
-import {PASSWORD} from '../server/testing/show.js';
-import {openAs, pressButton} from './steps/chat.js';
-import {answer, goTo} from './steps/console.js';
+import {entriesIn, meetingShow} from '../../server/testing/meetings.js';
+import {PASSWORD} from '../../server/testing/show.js';
+import {openAs, pressButton} from '../steps/chat.js';
+import {answer, goTo} from '../steps/console.js';
 import {
   assertAccessible,
   journey,
   screenshot,
   see,
   signIn,
-} from './support/index.js';
+} from '../support/index.js';
 
 const BERLIN = 'Europe/Berlin';
 

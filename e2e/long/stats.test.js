@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {HOUR, toIso} from '@exhibition/rules/time';
-import {cardShow} from '../server/testing/cards.js';
-import {PASSWORD} from '../server/testing/show.js';
-import {choose, goTo, press} from './steps/console.js';
-import {total} from './steps/stats.js';
+import {cardShow} from '../../server/testing/cards.js';
+import {PASSWORD} from '../../server/testing/show.js';
+import {choose, goTo, press} from '../steps/console.js';
+import {total} from '../steps/stats.js';
 import {
   assertAccessible,
   journey,
   see,
   seeNo,
   signIn,
-} from './support/index.js';
+} from '../support/index.js';
 
 journey(
   'an organiser reads, exports and prints the figures',
