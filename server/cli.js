@@ -11,6 +11,10 @@ import {backup, restore} from './operations/backup.js';
 import {moveToPostgres} from './operations/move.js';
 import {requireOwnDatabase} from './operations/pairing.js';
 
+// After a restart the whole show knocks at once. Whoever does not fit into this queue, 511 by
+// default, is ignored and backs off for up to a minute. The system may cap it.
+const BACKLOG = 16_384;
+
 async function serve() {
   const config = readConfig();
   // Loaded here, since no other command needs the web server.
@@ -21,7 +25,7 @@ async function serve() {
   // Nodes that start together make one sample show between them.
   const newSample = await exclusively(db, 'sample', async () => {
     const made = config.sampleShow ? await sample.makeOnce() : undefined;
-    await app.listen({host: config.host, port: config.port});
+    await app.listen({host: config.host, port: config.port, backlog: BACKLOG});
     await made?.keep();
     return made;
   });

@@ -22,7 +22,15 @@ export function createPresence(services) {
   const {io} = realtime;
   const {sockets, adapter} = io.sockets;
 
-  const note = caller => changes.add(caller.eventId, caller);
+  // Thousands who open the hall together share one count of its staff.
+  let countsBySet = new WeakMap();
+
+  function note(caller) {
+    if (caller.exhibitorId) {
+      countsBySet = new WeakMap();
+    }
+    changes.add(caller.eventId, caller);
+  }
   const remote = trackRemoteSockets(services, note);
 
   const isOccupied = room => adapter.rooms.has(room) || remote.has(room);
@@ -86,8 +94,18 @@ export function createPresence(services) {
   return {
     isOnline,
     staffCounts,
-    isStaffed: exhibitorId => isOccupied(rooms.staff(exhibitorId)),
     close: changes.close,
+
+    /** The counts of those stands that have staff online, among a set of ids that never changes. */
+    staffedAmong(exhibitorIds) {
+      if (!countsBySet.has(exhibitorIds)) {
+        const staffed = [...exhibitorIds].filter(id =>
+          isOccupied(rooms.staff(id)),
+        );
+        countsBySet.set(exhibitorIds, staffCounts(staffed));
+      }
+      return countsBySet.get(exhibitorIds);
+    },
 
     /**
      * Has `socket` told about these people and stands of its event, in place of what it

@@ -92,8 +92,10 @@ export function createHallFeed(services, lists) {
         );
       }
       const {list, exhibitorIds} = await reading;
-      const staffed = [...exhibitorIds].filter(presence.isStaffed);
-      return {revision: list.revision, stands: presence.staffCounts(staffed)};
+      return {
+        revision: list.revision,
+        stands: presence.staffedAmong(exhibitorIds),
+      };
     },
 
     unwatchHall: socket => occupy(socket, 'hall', []),
