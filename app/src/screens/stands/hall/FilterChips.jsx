@@ -8,19 +8,18 @@ import {NO_FILTERS, SWITCHES} from './filters';
 /** How many stands are listed, and the filters that narrow them. Blank without a `count`. */
 export default function FilterChips({count, filters, categoryNames, onChange}) {
   const {t} = useTranslation();
-  const applied = [
-    {name: 'category', label: categoryNames.get(filters.category)},
-    ...SWITCHES.map(({name, title}) => ({name, label: t(title)})),
-  ].filter(({name}) => filters[name] && count !== undefined);
+  const applied = [{name: 'category'}, ...SWITCHES].filter(
+    ({name}) => filters[name] && count !== undefined,
+  );
   return (
     <View style={styles.row}>
       <Text heading={2} aria-live="polite" variant="rowTitle" weight={700}>
         {count === undefined ? ' ' : t('stands.hall.count', {count})}
       </Text>
-      {applied.map(({name, label}) => (
+      {applied.map(({name, title}) => (
         <Chip
           key={name}
-          label={label}
+          label={title ? t(title) : categoryNames.get(filters.category)}
           onRemove={() => onChange({...filters, [name]: NO_FILTERS[name]})}
         />
       ))}

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {indexStands} from '@exhibition/rules/standSearch';
@@ -43,13 +43,11 @@ export default function Listing({hall, categoryNames, ways}) {
 /** Both lists stay mounted and laid out, so the first key is quick and the cards keep their place. */
 function Layers({browse, results}) {
   const [isSearching] = useSearchText(text => text.trim() !== '');
-  // The results are drawn first, and the cards put away after them.
-  const isCovered = useDeferredValue(isSearching) && isSearching;
   return (
     <View style={styles.fill}>
       <View
-        aria-hidden={isCovered}
-        style={[styles.layer, isCovered && styles.covered]}>
+        aria-hidden={isSearching}
+        style={[styles.layer, isSearching && styles.covered]}>
         {browse}
       </View>
       <View

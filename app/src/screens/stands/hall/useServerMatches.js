@@ -1,4 +1,5 @@
 import {skipToken} from '@reduxjs/toolkit/query';
+import {useDeferredValue} from 'react';
 import {searchTerms} from '@exhibition/rules/text';
 import useCurrentEvent from '../../../hooks/useCurrentEvent';
 import useOnline from '../../../hooks/useOnline';
@@ -14,9 +15,12 @@ export default function useServerMatches(text, isTyping) {
   const {currentData, isError} = useHallSearchQuery(
     isWanted && !isTyping ? {eventId, q: text} : skipToken,
   );
+  // They are drawn in slices too, and dropped at once when the text changes.
+  const isDrawn = useDeferredValue(currentData) === currentData;
+  const matches = isDrawn ? currentData : undefined;
   return {
-    matches: currentData ?? NONE,
-    isWaiting: isWanted && !currentData && !isError,
+    matches: matches ?? NONE,
+    isWaiting: isWanted && !matches && !isError,
     hasFailed: !isOnline || isError,
   };
 }
