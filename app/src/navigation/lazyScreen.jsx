@@ -1,4 +1,4 @@
-import {Component, Suspense, lazy, useState} from 'react';
+import {Component, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 import EmptyState from '../components/ui/EmptyState';
@@ -34,24 +34,27 @@ class Boundary extends Component {
 const screens = new Map();
 const loaded = new Map();
 
-/** Fetches a screen's code. Once it is here, the screen opens without React's pause for a fallback. */
+/** Fetches a screen's code, and gives its component. */
 export async function preloadScreen(load) {
   loaded.set(load, (await load()).default);
+  return loaded.get(load);
 }
 
-/** The component for `load`, an `import()`. If it fails, the rest of the app goes on. */
+/**
+ * The component for `load`, an `import()`. If it fails, the rest of the app goes on. React's
+ * own `lazy` would hold a screen back for 300 ms once it has shown the fallback.
+ */
 export function lazyScreen(load) {
   if (!screens.has(load)) {
-    const Lazy = lazy(load);
     screens.set(load, function LazyScreen(props) {
-      // Chosen once, since changing the component would reset the screen.
-      const [Content] = useState(() => loaded.get(load) ?? Lazy);
+      const [Content, setContent] = useState(() => loaded.get(load));
+      useEffect(() => {
+        preloadScreen(load)
+          .catch(() => Broken)
+          .then(arrived => setContent(() => arrived));
+      }, []);
       return (
-        <Boundary>
-          <Suspense fallback={<Waiting />}>
-            <Content {...props} />
-          </Suspense>
-        </Boundary>
+        <Boundary>{Content ? <Content {...props} /> : <Waiting />}</Boundary>
       );
     });
   }
