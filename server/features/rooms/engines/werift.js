@@ -6,7 +6,7 @@ import {SECOND} from '@exhibition/rules/time';
 
 const PROGRAM = new URL('./weriftProcess.js', import.meta.url);
 // What one core forwards: see the benchmark.
-const CAPACITY = 350;
+const CAPACITY = 300;
 // A process that is silent for this long is stuck, and is replaced.
 const ANSWER_TIME = 30 * SECOND;
 
