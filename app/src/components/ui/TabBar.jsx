@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: 64,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radii.pill,
   },
   railTab: {gap: space.xs, paddingVertical: space.md, borderRadius: radii.card},
