@@ -76,12 +76,13 @@ for (const platform of PLATFORMS) {
     await t.test('compiles to Hermes bytecode', async () => {
       const bytecode = `${output}.hbc`;
       await inApp(tool(`hermes-compiler/hermesc/${HERMES}`), [
-        ...['-emit-binary', '-O', '-w'],
+        // Optimising takes most of the time, and refuses nothing more.
+        ...['-emit-binary', '-O0', '-w'],
         ...['-out', bytecode, output],
       ]);
       const {size} = fs.statSync(bytecode);
       assert.ok(size > 0);
-      t.diagnostic(`${(size / 2 ** 20).toFixed(1)} MB of bytecode`);
+      t.diagnostic(`${(size / 2 ** 20).toFixed(1)} MB of unoptimised bytecode`);
     });
   });
 }

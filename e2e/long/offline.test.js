@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import {PASSWORD, createShow} from '../server/testing/show.js';
-import {uploadSample} from '../server/testing/uploads.js';
-import {press} from './steps/console.js';
-import {storedKeys, untilStored} from './steps/offline.js';
-import {journey, see, signIn} from './support/index.js';
+import {PASSWORD, createShow} from '../../server/testing/show.js';
+import {uploadSample} from '../../server/testing/uploads.js';
+import {press} from '../steps/console.js';
+import {storedKeys, untilStored} from '../steps/offline.js';
+import {journey, see, signIn} from '../support/index.js';
 
 const FIRST_LOAD_LIMIT = 400 * 1024;
 

@@ -1,22 +1,22 @@
 import assert from 'node:assert/strict';
 import {DAY, wallClock} from '@exhibition/rules/time';
-import {PASSWORD} from '../server/testing/show.js';
+import {PASSWORD} from '../../server/testing/show.js';
 import {
   messages,
   openChat,
   pressButton,
   readReply,
   sendMessage,
-} from './steps/chat.js';
+} from '../steps/chat.js';
 import {
   createEvent,
   goTo,
   importInvitees,
   issueCredentials,
   signInFirstTime,
-} from './steps/console.js';
-import {editAndPublish, openEditor, pngFile} from './steps/stands.js';
-import {journey, see, signIn} from './support/index.js';
+} from '../steps/console.js';
+import {editAndPublish, openEditor, pngFile} from '../steps/stands.js';
+import {journey, see, signIn} from '../support/index.js';
 
 const ZONE = 'Europe/Berlin';
 const STAND = 'Müller & Söhne';
