@@ -9,7 +9,7 @@ const command =
 function newSampleLines({name, company, signIns}) {
   const width = Math.max(...signIns.map(({email}) => email.length));
   return [
-    `The sample show "${name}" is live. These passwords are shown only once:`,
+    `The sample show "${name}" is live. These passwords are shown only once, and each is replaced at its first sign-in:`,
     ...signIns.map(
       ({role, email, password}) =>
         `  ${role.padEnd(9)}  ${email.padEnd(width)}  ${password}`,
