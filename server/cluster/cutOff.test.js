@@ -56,10 +56,8 @@ for (const [outage, [begin, end]] of Object.entries(OUTAGES)) {
     await end();
     // Unlike a dismissal, this makes any client come back and read what it missed.
     assert.equal(await sockets[1].closed, 'transport close');
-    await until(
-      () =>
-        b.services.presence.isStaffed(staff.exhibitorId) ===
-        a.services.presence.isStaffed(staff.exhibitorId),
-    );
+    const isOnlineOn = ({services}) =>
+      services.presence.isOnline(show.id, staff.id);
+    await until(() => isOnlineOn(a) === isOnlineOn(b));
   });
 }

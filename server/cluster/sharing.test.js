@@ -90,7 +90,8 @@ test('presence counts a person once, on any node, and reaches a node that starts
   const near = await a.socket(t, show, staff);
   const late = await startNode();
   t.after(late.close);
-  await until(() => late.services.presence.isStaffed(exhibitorId));
+  const hall = new Set([exhibitorId]);
+  await until(() => late.services.presence.staffedAmong(hall)[exhibitorId]);
   for (const {services} of [a, b, late]) {
     assert.deepEqual(services.presence.staffCounts([exhibitorId]), {
       [exhibitorId]: 1,
@@ -101,6 +102,7 @@ test('presence counts a person once, on any node, and reaches a node that starts
   far.close();
   await counted(0);
   await until(() => !late.services.presence.isOnline(show.id, staff.id));
+  assert.deepEqual(late.services.presence.staffedAmong(hall), {});
 });
 
 test('requests that cross between nodes make one swap, and both hear of it', async t => {
