@@ -1,4 +1,4 @@
-// node scripts/test.js [suite [part of a file's path, or !part to leave files out…]]
+// node scripts/test.js [suite [part of a file's path…]]
 import os from 'node:os';
 import path from 'node:path';
 import {installChromiumIfMissing} from './lib/chromium.js';
@@ -16,21 +16,15 @@ function fail(message) {
   process.exit(1);
 }
 
-function isChosen(file) {
-  const wanted = filters.filter(part => !part.startsWith('!'));
-  return (
-    (wanted.length === 0 || wanted.some(part => file.includes(part))) &&
-    !filters.some(part => part.startsWith('!') && file.includes(part.slice(1)))
-  );
-}
-
 /** `minutes` only ends a file that hangs. `except` names a folder that is a suite of its own. */
 function nodeTests(folder, {except, atOnce = CORES, minutes = 5} = {}) {
   const files = sourcesIn(path.join(ROOT, folder))
     .filter(isTest)
     .map(file => path.relative(ROOT, file).replaceAll(path.sep, '/'))
     .filter(file => !except || !file.startsWith(`${except}/`))
-    .filter(isChosen);
+    .filter(
+      file => filters.length === 0 || filters.some(part => file.includes(part)),
+    );
   if (files.length === 0) {
     fail(`No test file in ${folder} matches "${filters.join(' ')}".`);
   }
