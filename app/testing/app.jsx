@@ -8,7 +8,16 @@ import {
 } from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import App from '../App';
+import {tabs} from '../src/navigation/areas';
+import {screenMap} from '../src/navigation/links';
 import {PASSWORD} from './server';
+
+// Compiling the screens stalls the thread for longer than the app waits for its server.
+beforeAll(() =>
+  Promise.all(
+    [...tabs, ...screenMap('signedIn', 'any').screens].map(({load}) => load()),
+  ),
+);
 
 export const see = async text => (await screen.findAllByText(text))[0];
 

@@ -55,7 +55,11 @@ export async function startLink(target) {
     wire.on('close', () => onward.destroy());
   }
 
-  const proxy = http.createServer(relay).on('upgrade', relayUpgrade);
+  // It shares the app's thread, so after a stall its idle timer would close a connection
+  // that the app has just used again.
+  const proxy = http
+    .createServer({keepAliveTimeout: 0}, relay)
+    .on('upgrade', relayUpgrade);
   proxy.on('connection', wire => {
     wires.add(wire.on('error', () => {}).on('close', () => wires.delete(wire)));
     if (isCut) {
