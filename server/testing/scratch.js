@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {randomInt, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import fs from 'node:fs/promises';
 import net from 'node:net';
@@ -6,12 +6,28 @@ import os from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
 
+async function listenOn(port) {
+  const listener = net.createServer().listen(port, '127.0.0.1').unref();
+  await once(listener, 'listening');
+  return listener;
+}
+
+/**
+ * A port that stays free while its server starts or restarts. It lies below those that the
+ * system gives out, and the one after it is held, so that other test processes pass it over.
+ */
 export async function freePort() {
-  const probe = net.createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const {port} = probe.address();
-  await once(probe.close(), 'close');
-  return port;
+  const port = 2 * randomInt(10_000, 15_000);
+  try {
+    await listenOn(port + 1);
+    await once((await listenOn(port)).close(), 'close');
+    return port;
+  } catch (error) {
+    if (error.code !== 'EADDRINUSE') {
+      throw error;
+    }
+    return freePort();
+  }
 }
 
 async function onPostgres(statement) {
@@ -25,8 +41,11 @@ async function onPostgres(statement) {
  * Given a `shared` one, they are those of a further node of it, which removes nothing.
  */
 export async function scratchInstallation(shared) {
+  const port = await freePort();
   const ports = {
-    PORT: String(await freePort()),
+    PORT: String(port),
+    // UDP. Servers that began at the same port would race for it.
+    MEDIA_PORTS: `${port}-${port + 999}`,
     RTMP_PORT: String(await freePort()),
   };
   if (shared) {
