@@ -50,7 +50,7 @@ export function createLinks({db, log, limits}, {engine, load, changeRoom}) {
     try {
       await changeRoom(roomName, store, {isQuiet: action === 'watch'});
     } catch (error) {
-      await engine.close(handle);
+      await load.close({id, handle});
       throw error;
     }
     return {linkId: id, answer};

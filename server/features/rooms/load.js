@@ -37,6 +37,7 @@ export function createLoad({db, config, log}, engine) {
   }
 
   return {
+    close,
     requireRoomForSeat: requireBelow(SHARE_OPEN_TO_NEWCOMERS),
     requireRoomForLink: requireBelow(1),
 
