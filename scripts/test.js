@@ -4,7 +4,7 @@ import path from 'node:path';
 import {installChromiumIfMissing} from './lib/chromium.js';
 import {isTest, sourcesIn} from './lib/files.js';
 import {installIfMissing} from './lib/install.js';
-import {APP, ROOT, node, tool} from './lib/run.js';
+import {APP, ROOT, node, run, tool} from './lib/run.js';
 import {buildWebIfStale} from './lib/web.js';
 
 const CORES = os.availableParallelism();
@@ -64,7 +64,15 @@ const SUITES = {
   ...EVERY_TIME,
   cluster: () => nodeTests('server/cluster'),
   phone: () => nodeTests('scripts/phone', {atOnce: 1, minutes: 10}),
-  long: () => browserTests('e2e/long', {atOnce: 1, minutes: 30}),
+  async long() {
+    await browserTests('e2e/long', {atOnce: 1, minutes: 30});
+    // In full, what CI has time for only in part.
+    if (filters.length === 0) {
+      const self = process.argv[1];
+      run('.ci/with-postgres', [process.execPath, self, 'server']);
+      node([self, 'phone'], {env: {...process.env, CI: ''}});
+    }
+  },
 };
 
 if (chosen && !Object.hasOwn(SUITES, chosen)) {

@@ -76,13 +76,13 @@ for (const platform of PLATFORMS) {
     await t.test('compiles to Hermes bytecode', async () => {
       const bytecode = `${output}.hbc`;
       await inApp(tool(`hermes-compiler/hermesc/${HERMES}`), [
-        // Optimising takes most of the time, and refuses nothing more.
-        ...['-emit-binary', '-O0', '-w'],
+        // Optimising, as a release does, takes longer than CI has.
+        ...['-emit-binary', process.env.CI ? '-O0' : '-O', '-w'],
         ...['-out', bytecode, output],
       ]);
       const {size} = fs.statSync(bytecode);
       assert.ok(size > 0);
-      t.diagnostic(`${(size / 2 ** 20).toFixed(1)} MB of unoptimised bytecode`);
+      t.diagnostic(`${(size / 2 ** 20).toFixed(1)} MB of bytecode`);
     });
   });
 }
