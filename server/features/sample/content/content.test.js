@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {DEFAULT_LANGUAGE} from '@exhibition/rules/languages';
+import {DEFAULT_LANGUAGE, LANGUAGES} from '@exhibition/rules/languages';
 import {TEXT_LIMITS} from '@exhibition/rules/limits';
+import {STAND_LIMITS} from '@exhibition/rules/stands';
 import {countCharacters} from '@exhibition/rules/text';
 import {PDFDocument} from 'pdf-lib';
 import sharp from 'sharp';
@@ -13,8 +14,8 @@ function assertFits(text, limit, label) {
   assert.ok(countCharacters(text) <= limit, `${label} is too long`);
 }
 
-function assertFitsInEveryLanguage(record, field, limit) {
-  for (const language of languages) {
+function assertFitsInEveryLanguage(record, field, limit, tags = languages) {
+  for (const language of tags) {
     const version =
       language === DEFAULT_LANGUAGE ? record : record.translations[language];
     assertFits(version?.[field], limit, `${language} of "${record[field]}"`);
@@ -38,7 +39,12 @@ async function assertRenders(svg, size, label) {
 test('the sample show keeps to the limits in every language', () => {
   assertFits(showName, TEXT_LIMITS.eventName, 'the show name');
   for (const category of categories) {
-    assertFitsInEveryLanguage(category, 'name', Infinity);
+    assertFitsInEveryLanguage(
+      category,
+      'name',
+      STAND_LIMITS.categoryName,
+      LANGUAGES,
+    );
   }
   for (const stand of stands) {
     assertFits(stand.companyName, TEXT_LIMITS.companyName, stand.key);

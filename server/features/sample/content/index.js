@@ -1,5 +1,5 @@
 // The sample show's companies, products and people are invented. English is the original;
-// German, Arabic and Japanese are model-translated.
+// every other language is model-translated.
 import {readFileSync} from 'node:fs';
 
 const CATEGORY_KEYS = [
@@ -29,7 +29,7 @@ export const stands = sections.flatMap(section =>
   section.stands.map(stand => ({...stand, category: section.key})),
 );
 
-/** The languages in which all of the content is written. */
+/** The languages in which all of the content is written. Categories have every shipped one. */
 export const languages = ['en', 'de', 'ar', 'ja'];
 
 /** A talk's `stand`, and its interpreter's, is a stand's `key`. `day` counts from today. */
