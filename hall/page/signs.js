@@ -11,7 +11,8 @@ import {constants, glsl, shaded} from './shading.js';
 
 const REACH = 75;
 const CROSSING = {width: 4.4, y: 5.3};
-const TITLE = {width: 8.4, y: 7.25};
+// From the entrance it must show below the filters, which float over the top of the page.
+const TITLE = {width: 7.6, y: 6.6};
 
 // A board four times as wide as it is tall, which shows its face to whichever side the eye is on.
 // Its upper edge is drawn up to the roof, where all but two wires are cut away.

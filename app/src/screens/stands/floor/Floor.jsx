@@ -5,6 +5,7 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import HallPage from '../../../components/hall/HallPage';
 import useBottomInset from '../../../hooks/useBottomInset';
+import useWide from '../../../hooks/useWide';
 import {
   drawingFailed,
   selectHasMoved,
@@ -33,6 +34,7 @@ export default function Floor({
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const bottomInset = useBottomInset();
+  const isWide = useWide();
   const isFocused = useIsFocused();
   const soughtId = useSelector(selectSoughtId);
   const hasMoved = useSelector(selectHasMoved);
@@ -70,7 +72,11 @@ export default function Floor({
 
   return (
     <View style={styles.fill}>
-      <HallPage page={page} placeholder={<Opening />} style={styles.page} />
+      <HallPage
+        page={page}
+        placeholder={<Opening />}
+        style={[styles.fill, !isWide && styles.behindCorners]}
+      />
       <View style={styles.top}>
         <FilterPills
           floating
@@ -100,7 +106,7 @@ export default function Floor({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   // It reaches up behind the header's round corners.
-  page: {flex: 1, marginTop: -radii.header},
+  behindCorners: {marginTop: -radii.header},
   top: {
     position: 'absolute',
     top: space.md,
