@@ -1,5 +1,7 @@
+import assert from 'node:assert/strict';
 import {cardShow} from '../../server/testing/cards.js';
 import {
+  composer,
   openAs,
   openChat,
   pressButton,
@@ -42,6 +44,15 @@ journey(
     await readReply(desk, 'price and availability of Arc floor lamp');
     await readReply(desk, 'About this product');
     await seeMark(phone, 'Read');
+
+    // As when a tablet is turned upright.
+    await composer(desk).fill('It ships in');
+    await desk.setViewportSize({width: 800, height: 1280});
+    await desk.getByRole('button', {name: 'Back'}).waitFor();
+    await desk.keyboard.type(' May');
+    assert.equal(await composer(desk).inputValue(), 'It ships in May');
+    await pressButton(desk, 'Back');
+    await desk.getByRole('button', {name: /^Aiko Tanaka,/}).waitFor();
   },
 );
 

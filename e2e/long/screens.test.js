@@ -8,6 +8,7 @@ import {VIEWPORTS} from '../support/browser.js';
 import {assertAccessible, browse, screenshot} from '../support/index.js';
 import {DECLARED} from './sweep/declared.js';
 import {keyboardFaults} from './sweep/keyboardFaults.js';
+import {remountFaults} from './sweep/remountFaults.js';
 import {textFaults} from './sweep/textFaults.js';
 import {createVisitor, textsOf} from './sweep/visitor.js';
 import {createWorld} from './sweep/world.js';
@@ -75,20 +76,22 @@ if (!process.env.SCREENS) {
 }
 
 for (const language of LANGUAGES) {
-  test(`no text is clipped or overflows in ${language}`, () => {
+  test(`no text is clipped, and resizing loses nothing, in ${language}`, () => {
     const {ownTexts} = textsOf(language);
     return sweep(language, async (visit, show) => {
       const {page, settle} = await show(visit, WIDTHS.desk);
       const faults = [];
       for (const width of ['desk', 'narrow']) {
-        await page.setViewportSize(WIDTHS[width]);
-        await settle();
+        const lost = await remountFaults(page, async () => {
+          await page.setViewportSize(WIDTHS[width]);
+          await settle();
+        });
         await screenshot(page, `screens/${language}-${width}-${nameOf(visit)}`);
         const found = await page.evaluate(textFaults, {
           ownTexts,
           wholeWords: true,
         });
-        faults.push(...found.map(fault => `${width}, ${fault}`));
+        faults.push(...[...lost, ...found].map(fault => `${width}, ${fault}`));
       }
       return faults;
     });

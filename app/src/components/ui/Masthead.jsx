@@ -16,9 +16,6 @@ export default function Masthead({
   children,
 }) {
   const isWide = useWide();
-  const searchBox = search && (
-    <Search onNavy style={isWide && styles.search} {...search} />
-  );
   const heading = Boolean(title) && (
     <Text
       userText
@@ -31,36 +28,33 @@ export default function Masthead({
       {title}
     </Text>
   );
+  // One tree at any width, so that turning a device closes neither the menu nor the keyboard.
   return (
     <HeaderBand style={style}>
-      {isWide ? (
-        // The side rail carries the brand here, which leaves room for a single row.
-        <View style={styles.row}>
-          {start}
-          <View style={styles.grow}>{heading || <Wordmark />}</View>
-          {searchBox}
-          {end}
+      <View style={[styles.row, !isWide && styles.wrapping]}>
+        <View style={!isWide && styles.side}>{start}</View>
+        <View style={[styles.grow, !isWide && styles.middle]}>
+          {/* On a wide screen the side rail carries the brand, which leaves room for a single row. */}
+          {!(isWide && heading) && <Wordmark />}
+          {heading}
         </View>
-      ) : (
-        <>
-          <View style={styles.row}>
-            <View style={styles.side}>{start}</View>
-            <View style={[styles.grow, styles.middle]}>
-              <Wordmark />
-              {heading}
-            </View>
-            <View style={styles.side}>{end}</View>
+        {!isWide && <View style={styles.side}>{end}</View>}
+        {search && (
+          <View style={!isWide && styles.ownLine}>
+            <Search onNavy style={isWide && styles.search} {...search} />
           </View>
-          {searchBox}
-        </>
-      )}
+        )}
+        {isWide && end}
+      </View>
       {children}
     </HeaderBand>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+  row: {flexDirection: 'row', alignItems: 'center', columnGap: space.md},
+  wrapping: {flexWrap: 'wrap', rowGap: space.lg},
+  ownLine: {width: '100%'},
   grow: {flex: 1},
   middle: {alignItems: 'center', gap: 2},
   side: {flexDirection: 'row', gap: space.sm, minWidth: sizes.target},

@@ -2,6 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
+import NotLiveBanner from '../../components/NotLiveBanner';
+import OfflineStrip from '../../components/OfflineStrip';
 import TabHeader from '../../components/TabHeader';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
@@ -12,11 +14,22 @@ import ThreadHeader from './thread/ThreadHeader';
 import ThreadPane from './thread/ThreadPane';
 import useThread from './thread/useThread';
 
-function OpenThread({party}) {
+const NOBODY = {conversationId: undefined, exhibitorId: undefined};
+
+/** With `onBack` it has the screen to itself. */
+function OpenThread({party, onBack}) {
+  const {t} = useTranslation();
   const thread = useThread(party);
+  const peer = thread.conversation?.peer;
   return (
     <>
-      <ThreadHeader thread={thread} peer={thread.conversation?.peer} />
+      <ThreadHeader {...{thread, peer, onBack}} />
+      {onBack && (
+        <>
+          <OfflineStrip message={t('chat.offline')} />
+          <NotLiveBanner />
+        </>
+      )}
       <ThreadPane thread={thread} />
     </>
   );
@@ -27,38 +40,47 @@ export default function Chats({route, navigation}) {
   const isWide = useWide();
   const [search, setSearch] = useState('');
   const {conversationId, exhibitorId} = route.params ?? {};
-  const openId = isWide ? (conversationId ?? exhibitorId) : undefined;
+  const openId = conversationId ?? exhibitorId;
+  // A thread that was opened beside the list stays, with its upload, when the screen narrows.
+  const isThreadAlone = !isWide && Boolean(openId);
 
+  const close = () => navigation.setParams(NOBODY);
   const open = party =>
     isWide
-      ? navigation.setParams({
-          conversationId: undefined,
-          exhibitorId: undefined,
-          ...party,
-        })
+      ? navigation.setParams({...NOBODY, ...party})
       : navigation.navigate('Thread', party);
 
   return (
     <Screen
       scroll={false}
       header={
-        <TabHeader
-          offlineMessage={t('chat.offline')}
-          search={{
-            label: t('chat.list.search'),
-            value: search,
-            onChangeText: setSearch,
-          }}
-        />
+        <View style={isThreadAlone && styles.hidden}>
+          <TabHeader
+            offlineMessage={t('chat.offline')}
+            search={{
+              label: t('chat.list.search'),
+              value: search,
+              onChangeText: setSearch,
+            }}
+          />
+        </View>
       }>
       <View style={[styles.fill, isWide && styles.columns]}>
-        <View style={isWide ? styles.list : styles.fill}>
+        <View
+          style={[
+            isWide ? styles.list : styles.fill,
+            isThreadAlone && styles.hidden,
+          ]}>
           <ConversationList search={search} openId={openId} onOpen={open} />
         </View>
-        {isWide && (
-          <View style={styles.thread}>
+        {(isWide || isThreadAlone) && (
+          <View style={isWide ? styles.thread : styles.fill}>
             {openId ? (
-              <OpenThread key={openId} party={{conversationId, exhibitorId}} />
+              <OpenThread
+                key={openId}
+                party={{conversationId, exhibitorId}}
+                onBack={isThreadAlone ? close : undefined}
+              />
             ) : (
               <EmptyState
                 icon={ChatBubbleLeftRightIcon}
@@ -74,6 +96,7 @@ export default function Chats({route, navigation}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  hidden: {display: 'none'},
   columns: {
     flexDirection: 'row',
     alignSelf: 'center',

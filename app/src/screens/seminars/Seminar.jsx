@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import InformationCircleIcon from 'react-native-heroicons/outline/InformationCircleIcon';
 import {localised} from '@exhibition/rules/languages';
 import StackPage from '../../components/StackPage';
@@ -18,18 +18,26 @@ import Questions from './questions/Questions';
 import useAudience from './useAudience';
 import WithSeminar from './WithSeminar';
 
+const SIDEWAYS_FROM = 560;
+
+/** A phone on its side has no height for questions under the video. */
+function useSideBySide() {
+  const {width, height} = useWindowDimensions();
+  return useWide() || (width >= SIDEWAYS_FROM && width > height);
+}
+
 function Auditorium({seminar, navigation}) {
   const {t, i18n} = useTranslation();
-  const isWide = useWide();
+  const isSideBySide = useSideBySide();
   const bottomInset = useBottomInset();
   const viewers = useAudience(seminar.id);
   const [isAboutOpen, setAboutOpen] = useState(false);
   const title = localised(seminar, 'title', i18n.language);
   useEffect(() => navigation.setOptions({title}), [navigation, title]);
 
-  const hasQuestions = isWide || seminar.state !== 'scheduled';
+  const hasQuestions = isSideBySide || seminar.state !== 'scheduled';
   // Under the video a phone has room for the questions or the description, and not for both.
-  const isAboutApart = hasQuestions && !isWide;
+  const isAboutApart = hasQuestions && !isSideBySide;
   const closeAbout = () => setAboutOpen(false);
 
   const actions = (
@@ -60,7 +68,7 @@ function Auditorium({seminar, navigation}) {
       <View
         style={[
           styles.hall,
-          isWide && styles.sideBySide,
+          isSideBySide && styles.sideBySide,
           {marginBottom: bottomInset},
         ]}>
         <ScrollView
@@ -76,7 +84,7 @@ function Auditorium({seminar, navigation}) {
           )}
         </ScrollView>
         {hasQuestions && (
-          <View style={isWide ? styles.aside : styles.below}>
+          <View style={isSideBySide ? styles.aside : styles.below}>
             <Questions seminar={seminar} />
           </View>
         )}
@@ -107,6 +115,11 @@ const styles = StyleSheet.create({
   aboveQuestions: {flexGrow: 0, flexShrink: 1},
   parts: {gap: space.md, padding: space.lg},
   tight: {gap: space.sm, padding: space.md, paddingBottom: space.xs},
-  aside: {width: 400, paddingVertical: space.lg, paddingEnd: space.lg},
+  aside: {
+    width: '45%',
+    maxWidth: 400,
+    paddingVertical: space.lg,
+    paddingEnd: space.lg,
+  },
   below: {flex: 1, minHeight: 260, padding: space.md, paddingTop: space.xs},
 });

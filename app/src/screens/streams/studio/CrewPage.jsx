@@ -14,23 +14,22 @@ export default function CrewPage({title, seminarId, isFor, Desk}) {
   const {t, i18n} = useTranslation();
   const isWide = useWide();
 
-  // The desk keeps its place in the tree at any width, or resizing would cut the broadcast.
+  // One tree at any width, or resizing would cut the broadcast and drop a half-typed question.
+  // Side by side the desk scrolls alone, and otherwise the whole page does.
   const content = seminar => (
-    <View style={styles.columns}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.desk}>
+    <ScrollView
+      tabIndex={isWide ? -1 : 0}
+      contentContainerStyle={isWide && styles.columns}>
+      <ScrollView
+        tabIndex={isWide ? 0 : -1}
+        style={!isWide && styles.whole}
+        contentContainerStyle={styles.desk}>
         <Desk seminar={seminar} />
-        {!isWide && (
-          <View style={styles.below}>
-            <Questions seminar={seminar} />
-          </View>
-        )}
       </ScrollView>
-      {isWide && (
-        <View style={styles.beside}>
-          <Questions seminar={seminar} />
-        </View>
-      )}
-    </View>
+      <View style={isWide ? styles.beside : styles.below}>
+        <Questions seminar={seminar} />
+      </View>
+    </ScrollView>
   );
 
   return (
@@ -61,5 +60,6 @@ const styles = StyleSheet.create({
   },
   desk: {gap: space.lg, padding: space.lg},
   beside: {width: 400, paddingVertical: space.lg, paddingEnd: space.lg},
-  below: {height: 520},
+  whole: {flexGrow: 0, flexShrink: 0},
+  below: {height: 536, padding: space.lg, paddingTop: 0},
 });
