@@ -113,6 +113,16 @@ journey(
     await see(blocked, encoder.key);
     await screenshot(blocked, 'streams-encoder');
 
+    const question = blocked.getByRole('textbox', {name: 'Ask a question'});
+    await question.fill('Half a thou');
+    await blocked.setViewportSize({width: 600, height: 800});
+    await blocked.waitForFunction(
+      field => field.offsetWidth > 400,
+      await question.elementHandle(),
+    );
+    await blocked.keyboard.type('ght');
+    assert.equal(await question.inputValue(), 'Half a thought');
+
     const studio = await openWithCamera(openPage, show, organiser, path);
     const socket = await show.socket(organiser);
     const other = await startSending(socket, seminar);
@@ -165,6 +175,7 @@ journey(
       show,
       await show.join('visitor'),
       path,
+      {autoplay: 'strict'},
     );
     await pressButton(viewer, 'Watch the recording');
     await plays(viewer);

@@ -24,14 +24,20 @@ const CAMERA_FLAGS = {
   denied: ['--use-fake-ui-for-media-stream=deny'],
 };
 
+// A `strict` browser, as on an iPhone, wants a press for each player that makes a sound.
+const AUTOPLAY_FLAGS = {
+  usual: [],
+  strict: ['--autoplay-policy=user-gesture-required'],
+};
+
 const browsers = {};
 
-// Each test file is a process of its own, so this makes one browser a file and answer.
-const sharedBrowser = camera =>
-  (browsers[camera] ??= findChromium().then(executablePath =>
+// Each test file is a process of its own, so this makes one browser a file and set of flags.
+const sharedBrowser = flags =>
+  (browsers[flags.join()] ??= findChromium().then(executablePath =>
     chromium.launch({
       executablePath,
-      args: [...FLAGS, ...CAMERA_FLAGS[camera]],
+      args: [...FLAGS, ...flags],
     }),
   ));
 
@@ -59,11 +65,15 @@ export async function newDevice(
     language = 'en-GB',
     zone = 'Europe/Berlin',
     camera = 'none',
+    autoplay = 'usual',
     ...options
   },
   onFault,
 ) {
-  const browser = await sharedBrowser(camera);
+  const browser = await sharedBrowser([
+    ...CAMERA_FLAGS[camera],
+    ...AUTOPLAY_FLAGS[autoplay],
+  ]);
   const context = await browser.newContext({
     viewport: VIEWPORTS[viewport] ?? viewport,
     hasTouch: viewport === 'phone',

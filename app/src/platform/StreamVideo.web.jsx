@@ -2,6 +2,7 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
@@ -31,6 +32,12 @@ export default function StreamVideo({
   const [listed, setListed] = useState();
   const fail = useEffectEvent(onError);
   const firstStart = useRef(startAt);
+
+  // Some browsers play sound only from an element that was asked to during a press, and the
+  // stream is attached too late for that. Attaching it ends this request, and `autoPlay` takes over.
+  useLayoutEffect(() => {
+    video.current.play().catch(() => {});
+  }, []);
 
   useEffect(() => {
     let hls;
