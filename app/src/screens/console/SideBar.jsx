@@ -7,6 +7,7 @@ import LanguageIcon from 'react-native-heroicons/outline/LanguageIcon';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import {LANGUAGE_NAMES} from '@exhibition/rules/languages';
 import Icon from '../../components/ui/Icon';
+import IconButton from '../../components/ui/IconButton';
 import Tappable from '../../components/ui/Tappable';
 import Text from '../../components/ui/Text';
 import useSession from '../../hooks/useSession';
@@ -16,13 +17,13 @@ import {passwordScreen} from '../accounts/screens';
 import useSignOut from '../accounts/useSignOut';
 import {PAGES, fromApp, isOpenTo} from './pages';
 
-function Item({icon, label, isCurrent, ...props}) {
+function Item({icon, label, isCurrent, style, ...props}) {
   const color = isCurrent ? 'primary' : 'onPrimary';
   return (
     <Tappable
       onNavy
       aria-current={isCurrent ? 'page' : undefined}
-      style={[styles.item, isCurrent && styles.current]}
+      style={[styles.item, isCurrent && styles.current, style]}
       {...props}>
       <Icon icon={icon} color={colors[color]} />
       <Text
@@ -36,13 +37,13 @@ function Item({icon, label, isCurrent, ...props}) {
   );
 }
 
-function PageLink({screen, params, onFollow, ...props}) {
+function PageLink({As = Item, screen, params, onFollow, ...props}) {
   const link = useLinkProps({screen, params});
   function follow(press) {
     link.onPress(press);
     onFollow();
   }
-  return <Item {...props} {...link} onPress={follow} />;
+  return <As {...props} {...link} onPress={follow} />;
 }
 
 function Group({title, style, children}) {
@@ -83,44 +84,55 @@ export default function SideBar({current, event, onFollow}) {
   );
 
   return (
-    <ScrollView
-      role="navigation"
-      aria-label={t('common.console')}
-      style={styles.bar}
-      contentContainerStyle={styles.content}>
-      <Text variant="subheading" color="onPrimary" style={styles.title}>
-        {t('common.console')}
-      </Text>
-      <Group>{listed.filter(page => !page.inEvent).map(link)}</Group>
-      {event && (
-        <Group title={event.name} style={styles.ruled}>
-          {listed.filter(page => page.inEvent).map(link)}
-        </Group>
-      )}
+    <View role="navigation" aria-label={t('common.console')} style={styles.bar}>
+      <ScrollView contentContainerStyle={styles.pages}>
+        <Text variant="subheading" color="onPrimary" style={styles.title}>
+          {t('common.console')}
+        </Text>
+        <Group>{listed.filter(page => !page.inEvent).map(link)}</Group>
+        {event && (
+          <Group title={event.name} style={styles.ruled}>
+            {listed.filter(page => page.inEvent).map(link)}
+          </Group>
+        )}
+      </ScrollView>
+      {/* Outside the scrolling pages, so that it is in view at any height. */}
       <Group title={user.email} style={[styles.ruled, styles.foot]}>
-        <Item
-          icon={LanguageIcon}
-          label={t('common.languageNamed', {
-            language: LANGUAGE_NAMES[i18n.language],
-          })}
-          onPress={() => setChoosing(true)}
-        />
-        {link({...fromApp(passwordScreen), icon: LockClosedIcon})}
-        <Item
-          icon={ArrowRightOnRectangleIcon}
-          label={t('app:accounts.signOut')}
-          onPress={signOut}
-        />
+        <View style={styles.account}>
+          <Item
+            icon={ArrowRightOnRectangleIcon}
+            label={t('app:accounts.signOut')}
+            onPress={signOut}
+            style={styles.signOut}
+          />
+          <View style={styles.tools}>
+            <IconButton
+              variant="onNavy"
+              icon={LanguageIcon}
+              label={t('common.languageNamed', {
+                language: LANGUAGE_NAMES[i18n.language],
+              })}
+              onPress={() => setChoosing(true)}
+            />
+            <PageLink
+              As={IconButton}
+              variant={current === passwordScreen.name ? 'tonal' : 'onNavy'}
+              screen={passwordScreen.name}
+              icon={LockClosedIcon}
+              label={t(fromApp(passwordScreen).title)}
+              onFollow={onFollow}
+            />
+          </View>
+        </View>
       </Group>
       <LanguageSheet visible={isChoosing} onClose={() => setChoosing(false)} />
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {backgroundColor: colors.primary},
-  content: {
-    flexGrow: 1,
+  bar: {flex: 1, backgroundColor: colors.primary},
+  pages: {
     padding: space.md,
     paddingTop: space.xl,
     gap: space.md,
@@ -131,7 +143,10 @@ const styles = StyleSheet.create({
     borderTopColor: colors.raised,
     paddingTop: space.md,
   },
-  foot: {marginTop: 'auto'},
+  foot: {padding: space.md},
+  account: {flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs},
+  signOut: {flexGrow: 1, maxWidth: '100%', paddingEnd: space.xs},
+  tools: {flexDirection: 'row', gap: space.xs},
   title: {paddingHorizontal: space.md, marginBottom: space.xs},
   item: {
     flexDirection: 'row',
@@ -142,5 +157,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   current: {backgroundColor: colors.surface},
-  label: {flex: 1, minWidth: 0},
+  label: {flexShrink: 1},
 });

@@ -1,4 +1,4 @@
-import {Fragment, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, StyleSheet, View} from 'react-native';
 import ArrowTopRightOnSquareIcon from 'react-native-heroicons/outline/ArrowTopRightOnSquareIcon';
@@ -20,13 +20,12 @@ import {useDeleteSeminarMutation} from '../../../store/seminarsConsole';
 import {space} from '../../../theme';
 import Facts from '../../seminars/parts/Facts';
 import StatePill from '../../seminars/parts/StatePill';
-import {byDay} from '../../seminars/schedule/days';
 import useSeminars from '../../seminars/useSeminars';
 import RecordingTools from '../../streams/studio/RecordingTools';
 import DeleteButton from '../parts/DeleteButton';
 import Page from '../parts/Page';
 import Row from '../parts/Row';
-import Table from '../parts/Table';
+import ScheduleDays from './ScheduleDays';
 import SeminarSheet from './SeminarSheet';
 
 // The console holds no socket, and hosts start and stop elsewhere.
@@ -130,6 +129,7 @@ export default function Schedule({event}) {
   const time = useTime(event.timezone);
   const {query, seminars} = useSeminars(event.id, POLLING);
   const [edited, setEdited] = useState();
+  const [saved, setSaved] = useState();
   const [streamId, setStreamId] = useState();
   const columns = useColumns(event, {onEdit: setEdited, onStream: setStreamId});
   const streamed = seminars.find(({id}) => id === streamId);
@@ -155,26 +155,16 @@ export default function Schedule({event}) {
           title: t('app:seminars.empty'),
           hint: t('seminars.emptyHint'),
         }}>
-        {() =>
-          byDay(seminars, time.dayOf).map(({day, entries}) => (
-            <Fragment key={day}>
-              <Text heading={2} variant="subheading" style={styles.day}>
-                {time.formatDate(day, 'longDate')}
-              </Text>
-              <Table
-                label={time.formatDate(day, 'longDate')}
-                columns={columns}
-                rows={entries}
-              />
-            </Fragment>
-          ))
-        }
+        {() => (
+          <ScheduleDays zone={event.timezone} {...{seminars, saved, columns}} />
+        )}
       </QueryState>
       {edited && (
         <SeminarSheet
           event={event}
           seminar={edited}
           reread={() => query.refetch().unwrap().then(latestIn)}
+          onSaved={setSaved}
           onClose={() => setEdited(undefined)}
         />
       )}
@@ -197,7 +187,6 @@ export default function Schedule({event}) {
 }
 
 const styles = StyleSheet.create({
-  day: {marginBottom: -space.md},
   about: {
     alignSelf: 'stretch',
     gap: space.xs,

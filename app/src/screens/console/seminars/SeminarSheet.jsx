@@ -44,7 +44,13 @@ function StandField({eventId}) {
 }
 
 /** Changes `seminar`, or adds one if it has no `id`. `reread()` gives it as it now is. */
-export default function SeminarSheet({event, seminar, reread, onClose}) {
+export default function SeminarSheet({
+  event,
+  seminar,
+  reread,
+  onSaved,
+  onClose,
+}) {
   const {t} = useTranslation('console');
   const [saveSeminar] = useSaveSeminarMutation();
   const [base, setBase] = useState(seminar);
@@ -66,13 +72,18 @@ export default function SeminarSheet({event, seminar, reread, onClose}) {
 
   async function save(input) {
     const data = id ? {...changesTo(base, input, event), version} : input;
-    const {error} = await saveSeminar({eventId: event.id, id, data});
+    const {data: saved, error} = await saveSeminar({
+      eventId: event.id,
+      id,
+      data,
+    });
     if (error?.error === STALE) {
       await joinColleague();
     }
     if (error) {
       throw error;
     }
+    onSaved(saved);
     onClose();
   }
 

@@ -21,6 +21,7 @@ import Page from '../parts/Page';
 import Pager from '../parts/Pager';
 import Row from '../parts/Row';
 import Table from '../parts/Table';
+import usePaging from '../parts/usePaging';
 import UnpublishButton from './UnpublishButton';
 import {VIEWS} from './views';
 
@@ -30,10 +31,7 @@ function StandTable({eventId, stands}) {
   const {t} = useTranslation('console');
   const {number} = useFormats();
   const [deleteStand] = useDeleteStandMutation();
-  const [wantedPage, setPage] = useState(0);
-  const lastPage = Math.ceil(stands.length / PAGE_SIZE) - 1;
-  const page = Math.min(wantedPage, lastPage);
-  const rows = stands.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE);
+  const {rows, pager} = usePaging(stands, PAGE_SIZE);
 
   const columns = [
     {key: 'companyName', title: t('stands.list.company'), flex: 2},
@@ -88,13 +86,7 @@ function StandTable({eventId, stands}) {
   }
   return (
     <>
-      <Pager
-        skipped={page * PAGE_SIZE}
-        shown={rows.length}
-        total={stands.length}
-        onPrevious={page > 0 && (() => setPage(page - 1))}
-        onNext={page < lastPage && (() => setPage(page + 1))}
-      />
+      <Pager {...pager} />
       <Table label={t('stands.list.title')} columns={columns} rows={rows} />
     </>
   );
