@@ -4,6 +4,9 @@ import Tappable from '../../components/ui/Tappable';
 import Text from '../../components/ui/Text';
 import {radii, space} from '../../theme';
 
+/** The least that its label needs. */
+export const DISC_WIDTH = 80;
+
 /** One of the equal actions on a stand's or a product's page. */
 export default function ActionDisc({icon, label, tone, ...props}) {
   return (
@@ -24,10 +27,11 @@ export default function ActionDisc({icon, label, tone, ...props}) {
 const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
-    flexBasis: 76,
+    flexBasis: DISC_WIDTH,
     alignItems: 'center',
     gap: space.sm,
     paddingVertical: space.sm,
+    paddingHorizontal: 2,
     borderRadius: radii.md,
   },
   label: {alignSelf: 'stretch'},

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import EllipsisVerticalIcon from 'react-native-heroicons/outline/EllipsisVerticalIcon';
@@ -9,11 +10,12 @@ import IconButton from '../../../components/ui/IconButton';
 import Text from '../../../components/ui/Text';
 import useAreas from '../../../hooks/useAreas';
 import {selectPeerOnline, selectTypist} from '../../../store/chat';
-import {colors, sizes, space} from '../../../theme';
+import {colors, space} from '../../../theme';
 import PeerAvatar from '../PeerAvatar';
 
-// On a narrower screen the name needs the avatar's place.
-const ROOMY_FROM = 300;
+// Any narrower, and the name needs the place of the actions, and then of the avatar.
+const ONE_ROW_FROM = 540;
+const AVATAR_FROM = 320;
 
 /** `onBack` is missing beside the list, where the header is a plain bar. */
 export default function ThreadHeader({thread, peer, onBack}) {
@@ -23,9 +25,10 @@ export default function ThreadHeader({thread, peer, onBack}) {
   const typist = useSelector(state => selectTypist(state, id));
   const isOnline = useSelector(state => selectPeerOnline(state, conversation));
   const actions = useAreas('threadActions');
-  const hasRoomForAvatar =
-    useWindowDimensions().width >=
-    ROOMY_FROM + actions.length * (sizes.target + space.sm);
+  const windowWidth = useWindowDimensions().width;
+  const [ownWidth, setOwnWidth] = useState();
+  const width = ownWidth ?? windowWidth - 2 * space.lg;
+  const isOneRow = width >= ONE_ROW_FROM;
   const status = typist
     ? t('chat.thread.typing', {name: typist})
     : [
@@ -35,47 +38,58 @@ export default function ThreadHeader({thread, peer, onBack}) {
         .filter(Boolean)
         .join(' · ');
 
+  const statusLine = Boolean(status) && (
+    <Text
+      userText
+      variant="caption"
+      color="onPrimaryMuted"
+      numberOfLines={isOneRow ? 1 : 2}
+      maxFontSizeMultiplier={1.4}>
+      {status}
+    </Text>
+  );
+  const buttons =
+    thread.to &&
+    actions.map((Action, index) => (
+      <Action
+        key={index}
+        conversation={conversation}
+        exhibitorId={exhibitorId}
+      />
+    ));
+
+  function measure({nativeEvent: {layout}}) {
+    // A hidden screen has no width on the web.
+    if (layout.width > 0) {
+      setOwnWidth(layout.width);
+    }
+  }
+
   const content = (
-    <View style={styles.row}>
-      {onBack && <BackButton onPress={onBack} />}
-      {peer && hasRoomForAvatar && (
-        <PeerAvatar
-          peer={peer}
-          online={isOnline}
-          size={40}
-          color={colors.muted}
-        />
-      )}
-      <View style={styles.titles}>
-        <Text
-          userText
-          heading={onBack ? 1 : 2}
-          variant="rowTitle"
-          color="onPrimary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}>
-          {peer?.name ?? t('chat.title')}
-        </Text>
-        {Boolean(status) && (
+    <View style={styles.rows} onLayout={measure}>
+      <View style={styles.row}>
+        {onBack && <BackButton onPress={onBack} />}
+        {peer && width >= AVATAR_FROM && (
+          <PeerAvatar
+            peer={peer}
+            online={isOnline}
+            size={40}
+            color={colors.muted}
+          />
+        )}
+        <View style={styles.words}>
           <Text
             userText
-            variant="caption"
-            color="onPrimaryMuted"
-            numberOfLines={1}
+            heading={onBack ? 1 : 2}
+            variant="rowTitle"
+            color="onPrimary"
+            numberOfLines={isOneRow ? 1 : 2}
             maxFontSizeMultiplier={1.4}>
-            {status}
+            {peer?.name ?? t('chat.title')}
           </Text>
-        )}
-      </View>
-      <View style={styles.actions}>
-        {thread.to &&
-          actions.map((Action, index) => (
-            <Action
-              key={index}
-              conversation={conversation}
-              exhibitorId={exhibitorId}
-            />
-          ))}
+          {isOneRow && statusLine}
+        </View>
+        {isOneRow && buttons}
         {conversation && (
           <IconButton
             variant="onNavy"
@@ -87,6 +101,12 @@ export default function ThreadHeader({thread, peer, onBack}) {
           />
         )}
       </View>
+      {!isOneRow && (
+        <View style={styles.row}>
+          <View style={styles.words}>{statusLine}</View>
+          {buttons}
+        </View>
+      )}
     </View>
   );
   return onBack ? (
@@ -97,14 +117,9 @@ export default function ThreadHeader({thread, peer, onBack}) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.sm,
-  },
-  titles: {flexGrow: 1, flexShrink: 1, flexBasis: 96, marginStart: 2},
-  actions: {flexDirection: 'row', gap: space.xs, marginStart: 'auto'},
+  rows: {gap: space.xs},
+  row: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  words: {flex: 1, marginStart: 2},
   bar: {
     paddingVertical: 10,
     paddingHorizontal: space.lg,

@@ -65,6 +65,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '30%',
+    // Two to a row on a small phone, where a third would break the longer names.
+    minWidth: 100,
     alignItems: 'center',
     gap: space.xs,
     padding: space.sm,
@@ -80,6 +82,6 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     borderRadius: radii.sm,
   },
-  name: {alignSelf: 'stretch'},
+  name: {alignSelf: 'stretch', marginHorizontal: -space.xs},
   tick: {position: 'absolute', top: space.xs, end: space.xs},
 });
