@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    maxWidth: '100%',
     minHeight: 52,
     paddingVertical: space.sm,
     paddingHorizontal: space.xl,

@@ -36,7 +36,7 @@ function Copyable({label, value, isSecret}) {
   return (
     <Field label={label}>
       <View style={styles.copyable}>
-        <Text selectable dir="ltr" style={styles.value}>
+        <Text selectable userText style={styles.value}>
           {isHidden ? '•'.repeat(20) : value}
         </Text>
         {isSecret && (
