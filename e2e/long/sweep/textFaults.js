@@ -1,6 +1,6 @@
 /**
  * Runs in the page. Lists each text that is cut off, spills out of its box or, with `wholeWords`,
- * breaks inside a word. `ownTexts` are the app's. What users wrote may end in an ellipsis.
+ * breaks inside a word or is a hint that does not fit. `ownTexts` are the app's. What users wrote may end in an ellipsis.
  */
 export function textFaults({ownTexts, wholeWords}) {
   const SLACK = 1.5;
@@ -95,6 +95,23 @@ export function textFaults({ownTexts, wholeWords}) {
     }
   }
 
+  // In a field of several lines, a browser cuts a hint without an ellipsis.
+  function checkHint(field) {
+    const {font, paddingLeft, paddingRight} = getComputedStyle(field);
+    const pen = document.createElement('canvas').getContext('2d');
+    pen.font = font;
+    const room =
+      field.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    if (pen.measureText(field.placeholder).width > room + SLACK) {
+      report('clipped', field.placeholder);
+    }
+  }
+
+  if (wholeWords) {
+    [...scope.querySelectorAll('textarea:placeholder-shown')]
+      .filter(isShown)
+      .forEach(checkHint);
+  }
   const walker = document.createTreeWalker(scope, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const {data, parentElement} = walker.currentNode;

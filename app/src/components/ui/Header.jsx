@@ -1,8 +1,11 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {sizes, space} from '../../theme';
 import BackButton from './BackButton';
 import HeaderBand from './HeaderBand';
 import Text from './Text';
+
+// Any narrower, and buttons leave too little room for a long word of the title.
+const LARGE_TITLE_FROM = 360;
 
 export default function Header({
   title,
@@ -13,6 +16,7 @@ export default function Header({
   style,
   children,
 }) {
+  const isCramped = useWindowDimensions().width < LARGE_TITLE_FROM && actions;
   return (
     <HeaderBand flat={flat} style={style}>
       <View style={styles.row}>
@@ -21,7 +25,8 @@ export default function Header({
           <Text
             userText
             heading={1}
-            variant="title"
+            variant={isCramped ? 'subheading' : 'title'}
+            weight={700}
             color="onPrimary"
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}>

@@ -1,4 +1,4 @@
-import {StyleSheet, TextInput} from 'react-native';
+import {Platform, StyleSheet, TextInput} from 'react-native';
 import useDirection from '../../hooks/useDirection';
 import {inputProps} from '../../platform/direction';
 import {colors, radii, sizes, space} from '../../theme';
@@ -53,6 +53,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radii.input,
     color: colors.text,
+    // A browser would cut a long placeholder in the middle of a letter.
+    ...Platform.select({web: {textOverflow: 'ellipsis'}}),
   },
   lines: {
     minHeight: 120,

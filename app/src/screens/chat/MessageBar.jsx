@@ -108,7 +108,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.glassSolid,
   },
   focused: {boxShadow: `0 0 0 2px ${colors.onPrimary}`},
-  input: {maxHeight: 88, paddingStart: space.lg, color: colors.onPrimary},
+  input: {
+    maxHeight: 88,
+    paddingStart: space.lg,
+    paddingEnd: space.xs,
+    color: colors.onPrimary,
+  },
   button: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet, View} from 'react-native';
+import {Linking} from 'react-native';
 import ChatBubbleOvalLeftIcon from 'react-native-heroicons/outline/ChatBubbleOvalLeftIcon';
 import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 import GlobeAltIcon from 'react-native-heroicons/outline/GlobeAltIcon';
 import PhoneIcon from 'react-native-heroicons/outline/PhoneIcon';
 import {dialAddress, mailAddress} from '@exhibition/rules/cards';
 import {toast} from '../../../components/ui/toast';
-import {space} from '../../../theme';
 import ActionDisc from '../../stands/ActionDisc';
+import DiscRow from '../../stands/DiscRow';
 
 /** The ways to reach a card's owner. `thread` is the Thread screen's parameters, if chat is open to them. */
 export default function CardActions({card, thread}) {
@@ -29,7 +29,7 @@ export default function CardActions({card, thread}) {
   ].filter(Boolean);
 
   return (
-    <View style={styles.row}>
+    <DiscRow>
       {actions.map(([name, icon, onPress]) => (
         <ActionDisc
           key={name}
@@ -38,10 +38,6 @@ export default function CardActions({card, thread}) {
           onPress={onPress}
         />
       ))}
-    </View>
+    </DiscRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
-});
