@@ -4,12 +4,12 @@ import {
   isMuted,
   switchOf,
 } from '@exhibition/rules/notices';
+import {createQueue} from '@exhibition/rules/queue';
 import {toMillis} from '@exhibition/rules/time';
 import {isInForeground} from '../platform/foreground';
 import {notifications} from '../platform/notifications';
 import {clock} from './clock';
 import {i18n} from './i18n';
-import {createQueue} from './queue';
 import {session} from './session';
 import {declareSetting} from './stored';
 

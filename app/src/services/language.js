@@ -1,9 +1,9 @@
 // The language follows the account. A choice made signed out or offline wins once it can be sent.
+import {createQueue} from '@exhibition/rules/queue';
 import {deviceLanguage} from '../platform/locale';
 import {connection} from './connection';
 import {createEmitter} from './emitter';
 import {currentReader, i18n, startI18n, switchLanguage} from './i18n';
-import {createQueue} from './queue';
 import {session} from './session';
 import {declareSetting} from './stored';
 

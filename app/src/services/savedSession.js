@@ -1,7 +1,7 @@
 // What a launch needs in order to go on without the network.
+import {createQueue} from '@exhibition/rules/queue';
 import {clearTokens, readTokens, writeTokens} from '../platform/keychain';
 import {canChooseServer, defaultServer} from '../platform/serverAddress';
-import {createQueue} from './queue';
 import {declareSetting} from './stored';
 
 const chosenServer = declareSetting({name: 'accounts.server', version: 1});

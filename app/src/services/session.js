@@ -1,11 +1,11 @@
 // Who is signed in, on which server. Browser tabs share one cookie, so they share one session.
+import {createQueue} from '@exhibition/rules/queue';
 import {usesCookie} from '../platform/keychain';
 import {defaultServer} from '../platform/serverAddress';
 import {onOtherTab, tellOtherTabs, withTabLock} from '../platform/tabs';
 import {createEmitter} from './emitter';
 import {CANCELLED} from './failures';
 import {authoriseWith, http} from './http';
-import {createQueue} from './queue';
 import {
   clearSession,
   loadSession,

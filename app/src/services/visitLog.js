@@ -1,5 +1,6 @@
 // Visits and product views wait on the device until the server has taken them.
 import uuid from 'react-native-uuid';
+import {createQueue} from '@exhibition/rules/queue';
 import {SECOND, toIso} from '@exhibition/rules/time';
 import {BATCH_SIZE, isReportable} from '@exhibition/rules/visits';
 import {onForegroundChange} from '../platform/foreground';
@@ -7,7 +8,6 @@ import {clock} from './clock';
 import {connection} from './connection';
 import {CANCELLED, OFFLINE} from './failures';
 import {http} from './http';
-import {createQueue} from './queue';
 import {session} from './session';
 import {socket} from './socket';
 import {declareOwned} from './stored';

@@ -1,7 +1,7 @@
 // A private note is stored on the device first, and sent whenever the server can be reached.
 import {createSlice} from '@reduxjs/toolkit';
+import {createQueue} from '@exhibition/rules/queue';
 import {http} from '../services/http';
-import {createQueue} from '../services/queue';
 import {session} from '../services/session';
 import {declareOwned} from '../services/stored';
 import {cardsApi} from './cards';

@@ -1,7 +1,7 @@
 // Messages on their way out. The shelf is the truth, because other tabs and later launches
 // share it: a message is stored before it is sent, and removed only once the server has it.
 import {OUTBOX_SIZE} from '@exhibition/rules/limits';
-import {createQueue} from '../queue.js';
+import {createQueue} from '@exhibition/rules/queue';
 import {createRunner, isTemporary} from './retry.js';
 
 const FULL = {error: 'outbox_full', max: OUTBOX_SIZE};

@@ -1,8 +1,8 @@
 // The RoomClient, the same on the web and on phones. docs/api-rooms.md describes it.
+import {createQueue} from '@exhibition/rules/queue';
 import {isMicSent, voicesOf} from '@exhibition/rules/rooms';
 import {holdAudio} from '../../platform/webrtc';
 import {createEmitter} from '../emitter';
-import {createQueue} from '../queue';
 import {createDevices} from './devices';
 import {createLinks} from './links';
 import {createSpeakers, listenTo} from './speaking';

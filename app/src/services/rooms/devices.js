@@ -1,7 +1,7 @@
 // The person's own microphone, camera and screen.
+import {createQueue} from '@exhibition/rules/queue';
 import {KIND_OF_SOURCE} from '@exhibition/rules/rooms';
 import {capture, captureScreen, releaseTrack} from '../../platform/webrtc';
-import {createQueue} from '../queue';
 
 const CONSTRAINTS = {
   mic: {echoCancellation: true, noiseSuppression: true},

@@ -1,6 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
+import {createQueue} from '@exhibition/rules/queue';
 import {webrtc} from '../../../__mocks__/react-native-webrtc';
-import {createQueue} from '../queue';
 import {openLink} from './link';
 
 test('a link that is closed before its answer arrives drops the answer and frees the stream', async () => {

@@ -1,6 +1,6 @@
 // Keeps the open links equal to those wanted. A sent link's key is its source, and a received
 // one's is its stream's id.
-import {createQueue} from '../queue';
+import {createQueue} from '@exhibition/rules/queue';
 import {openLink} from './link';
 
 export function createLinks(context) {

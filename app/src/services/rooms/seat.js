@@ -1,9 +1,9 @@
 // A seat in a room, taken again by itself whenever the socket comes back.
+import {createQueue} from '@exhibition/rules/queue';
 import {ownerOf} from '@exhibition/rules/rooms';
 import {SECOND} from '@exhibition/rules/time';
 import {OFFLINE} from '../failures';
 import {http} from '../http';
-import {createQueue} from '../queue';
 import {socket} from '../socket';
 
 const RETRY_PAUSE = 3 * SECOND;

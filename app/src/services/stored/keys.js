@@ -1,6 +1,6 @@
 // A key is kind/server/user/event/name/id, so that each wiping rule is one prefix.
+import {createQueue} from '@exhibition/rules/queue';
 import {storage} from '../../platform/storage';
-import {createQueue} from '../queue';
 
 /** All access goes through here, so a wipe cannot be overtaken by an earlier write. */
 export const inTurn = createQueue();

@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {Worker} from 'node:worker_threads';
 import {Refusal} from '@exhibition/rules/errors';
+import {createQueue} from '@exhibition/rules/queue';
 import {MINUTE} from '@exhibition/rules/time';
 
 const HEAP_MB = 512;
@@ -32,13 +33,6 @@ async function readInWorker(bytes, options) {
  * answering, and one at a time, so that the memory limit holds for all of them together.
  */
 export function createFileReader() {
-  let previous = Promise.resolve();
-  return (bytes, options) => {
-    const reading = previous.then(() => readInWorker(bytes, options));
-    previous = reading.then(
-      () => {},
-      () => {},
-    );
-    return reading;
-  };
+  const inTurn = createQueue();
+  return (bytes, options) => inTurn(() => readInWorker(bytes, options));
 }

@@ -4,6 +4,7 @@ import {isIP, isIPv6} from 'node:net';
 import {networkInterfaces} from 'node:os';
 import {RTCPeerConnection} from 'werift';
 import {invalidField} from '@exhibition/rules/errors';
+import {createQueue} from '@exhibition/rules/queue';
 
 const isEveryAddress = host => host === '0.0.0.0' || host === '::';
 
@@ -36,7 +37,7 @@ const plain = offer => offer.replace(/^a=rtcp-fb:\S+ transport-cc\r?\n/gm, '');
 export function createAnswerer({mediaHost, mediaPublicIp, mediaPorts}) {
   const [firstPort, lastPort] = mediaPorts;
   let nextPort = firstPort;
-  let turn = Promise.resolve();
+  const inTurn = createQueue();
 
   async function answerFrom(port, offer, direction) {
     const addresses = await addressesOf(mediaPublicIp);
@@ -79,8 +80,8 @@ export function createAnswerer({mediaHost, mediaPublicIp, mediaPorts}) {
 
   // werift probes for a free port from the start of its range and binds it later. So offers
   // take turns, and each range starts after the last port taken.
-  return (offer, direction) => {
-    const answered = turn.then(async () => {
+  return (offer, direction) =>
+    inTurn(async () => {
       const link =
         (await answerFrom(nextPort, offer, direction)) ??
         (await answerFrom(firstPort, offer, direction));
@@ -89,7 +90,4 @@ export function createAnswerer({mediaHost, mediaPublicIp, mediaPorts}) {
       }
       return link;
     });
-    turn = answered.catch(() => {});
-    return answered;
-  };
 }
