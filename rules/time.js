@@ -49,9 +49,10 @@ export function instantsAt(wall, zone) {
     .sort();
 }
 
+// Some engines roll 31 February over into March, and others refuse it.
 export const isCalendarDate = text =>
   /^\d{4}-\d\d-\d\d$/.test(text) &&
-  instantsAt(`${text}T00:00`, 'UTC').length > 0;
+  new Date(`${text}T00:00:00Z`).toJSON()?.slice(0, 10) === text;
 
 /** True for ISO 8601 with an offset. Without one, the machine's zone would decide. */
 export const isInstant = text =>

@@ -8,6 +8,7 @@ import {
   formatCalendarDate,
   formatInstant,
   instantsAt,
+  isCalendarDate,
   isInstant,
   isZone,
   offsetMinutes,
@@ -111,4 +112,37 @@ test('the zone table knows the clock changes of the next two years (else update 
     offsetMinutes(Date.UTC(year, 6), 'Europe/Berlin'),
     offsetMinutes(Date.UTC(year, 11), 'Europe/Berlin'),
   );
+});
+
+test('a calendar date is a day that its month has', () => {
+  const two = number => String(number).padStart(2, '0');
+  for (const [year, february] of [
+    [1900, 28],
+    [2000, 29],
+    [2027, 28],
+    [2028, 29],
+  ]) {
+    const lengths = [
+      0,
+      31,
+      february,
+      31,
+      30,
+      31,
+      30,
+      31,
+      31,
+      30,
+      31,
+      30,
+      31,
+      0,
+    ];
+    lengths.forEach((length, month) => {
+      for (let day = 0; day <= 32; day++) {
+        const text = `${year}-${two(month)}-${two(day)}`;
+        assert.equal(isCalendarDate(text), day >= 1 && day <= length, text);
+      }
+    });
+  }
 });

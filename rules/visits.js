@@ -1,7 +1,7 @@
 // What counts as a visit. The device times the stay; the server weeds out repeats, since
 // only it sees all of a person's devices.
 import {array} from 'yup';
-import {choice, id, instant, line, shape} from './schema.js';
+import {choice, id, instant, line, problem, shape} from './schema.js';
 import {HOUR, MINUTE, SECOND, toMillis} from './time.js';
 
 /** A stay is a visit once it has lasted this long, unbroken and in the foreground. */
@@ -50,7 +50,12 @@ export const reportedEventInput = shape({
   exhibitorId: id().required(),
   productId: id()
     .nullable()
-    .when('type', {is: 'product_view', then: schema => schema.required()}),
+    // `when` would build a schema for every row.
+    .test(
+      'required',
+      problem('required'),
+      (value, {parent}) => parent.type !== 'product_view' || Boolean(value),
+    ),
   at: instant().required(),
 });
 

@@ -1,4 +1,6 @@
 import {randomUUID} from 'node:crypto';
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import {createQueue} from '@exhibition/rules/queue';
 import {validate} from '@exhibition/rules/schema';
 import {
   countedVisits,
@@ -70,6 +72,7 @@ async function recount(trx, {eventId, userId}, added) {
 
 export function createRecording(services) {
   const {db, clock} = services;
+  const inTurn = createQueue();
 
   const acceptable = (caller, rows) =>
     rows
@@ -102,6 +105,15 @@ export function createRecording(services) {
     }
   }
 
+  // Many devices report at once after an outage, and chat must get in between them.
+  async function take(caller, rows) {
+    await inTurn(nextTurn);
+    const reports = acceptable(caller, rows);
+    if (reports.length > 0) {
+      await db.transaction().execute(trx => store(trx, caller, reports));
+    }
+  }
+
   async function storeSeen(trx, row) {
     // First, or two transactions that record the same people could wait for each other.
     await lockBuckets(trx, row.eventId);
@@ -113,13 +125,7 @@ export function createRecording(services) {
 
   return {
     /** Takes a device's batch. What cannot be counted is dropped, or it would be sent for ever. */
-    report: (caller, rows) =>
-      inBatches(rows, async slice => {
-        const reports = acceptable(caller, slice);
-        if (reports.length > 0) {
-          await db.transaction().execute(trx => store(trx, caller, reports));
-        }
-      }),
+    report: (caller, rows) => inBatches(rows, slice => take(caller, slice)),
 
     /**
      * Counts something other than a visit that the server saw `person` do just now. A repeated
