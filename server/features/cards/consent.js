@@ -2,12 +2,15 @@
 import {sql} from 'kysely';
 import {cardOf, pairKey} from './rows.js';
 
-/** A condition on `analyticsEvents`: the person had `shareOnVisit` on when it happened. */
-export const whileSharing = ({exists, selectFrom}) =>
+/**
+ * A condition on `analyticsEvents`: the person had `shareOnVisit` on when it happened. The event
+ * is taken from the table `eventFrom`; naming one already read spares fetching each row.
+ */
+export const whileSharing = ({exists, selectFrom}, eventFrom) =>
   exists(
     selectFrom('sharePeriods as period')
       .select('period.userId')
-      .whereRef('period.eventId', '=', 'analyticsEvents.eventId')
+      .whereRef('period.eventId', '=', `${eventFrom}.eventId`)
       .whereRef('period.userId', '=', 'analyticsEvents.userId')
       .whereRef('period.startsAt', '<=', 'analyticsEvents.at')
       .where(eb =>
@@ -35,7 +38,7 @@ const firstSharedVisit = (eb, exhibitorId) =>
     .whereRef('analyticsEvents.userId', '=', 'cards.userId')
     .where('analyticsEvents.type', '=', 'stand_visit')
     .where('cards.shareOnVisit', '=', 1)
-    .where(whileSharing)
+    .where(inner => whileSharing(inner, 'cards'))
     .orderBy('analyticsEvents.at')
     .limit(1);
 

@@ -24,7 +24,7 @@ export async function activityOf(db, exhibitorId, leads) {
           'in',
           idsOf(leads.filter(({source}) => source !== 'visit')),
         ),
-        whileSharing(eb),
+        whileSharing(eb, 'analyticsEvents'),
       ]),
     )
     .orderBy('userId')

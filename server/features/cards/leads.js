@@ -18,10 +18,16 @@ const byText = (a, b) => Number(a > b) - Number(a < b);
 const newestFirst = (a, b) => byText(b.consentAt, a.consentAt);
 
 const ORDERS = {
-  newest: newestFirst,
-  oldest: (a, b) => newestFirst(b, a),
-  rating: (a, b) => b.rating - a.rating || newestFirst(a, b),
-  name: (a, b) => byText(a.searchText, b.searchText),
+  newest: {columns: [], compare: newestFirst},
+  oldest: {columns: [], compare: (a, b) => newestFirst(b, a)},
+  rating: {
+    columns: ['details.rating'],
+    compare: (a, b) => b.rating - a.rating || newestFirst(a, b),
+  },
+  name: {
+    columns: ['cards.searchText'],
+    compare: (a, b) => byText(a.searchText, b.searchText),
+  },
 };
 
 const JUDGED_AT_ONCE = 1000;
@@ -51,26 +57,25 @@ export function createLeads(services) {
   const consenting = async query =>
     (await query.execute()).filter(({consentAt}) => consentAt);
 
-  /** The ids of everyone who has had anything to do with a stand, consenting or not. */
+  /** The ids of everyone who has swapped with a stand or visited it, consenting or not. */
   async function candidatesAt({exhibitorId}) {
     const peopleIn = table =>
       db
         .selectFrom(table)
         .select('userId')
-        .distinct()
-        .where('exhibitorId', '=', exhibitorId)
-        .execute();
-    const rows = [
-      ...(await peopleIn('standShares')),
-      ...(await peopleIn('analyticsEvents')),
-    ];
-    return [...new Set(rows.map(({userId}) => userId))];
+        .where('exhibitorId', '=', exhibitorId);
+    const rows = await peopleIn('standShares')
+      .union(peopleIn('analyticsEvents').where('type', '=', 'stand_visit'))
+      .orderBy('userId')
+      .execute();
+    return rows.map(({userId}) => userId);
   }
 
   /** The ids of all leads that pass `filter`, in its order. */
   async function idsOf(stand, {q, source, minRating, tag, owner, sort}) {
+    const order = ORDERS[sort ?? 'newest'];
     const filtered = cardsAt(stand)
-      .select(['cards.userId', 'cards.searchText', 'details.rating'])
+      .select(['cards.userId', ...order.columns])
       .$call(matching(q))
       .$if(Boolean(source), query =>
         query.where(eb => eb(leadSource(eb, stand.exhibitorId), '=', source)),
@@ -91,9 +96,8 @@ export function createLeads(services) {
       batch => consenting(filtered.where('cards.userId', 'in', batch)),
       JUDGED_AT_ONCE,
     );
-    const order = ORDERS[sort ?? 'newest'];
     return rows
-      .sort((a, b) => order(a, b) || byText(a.userId, b.userId))
+      .sort((a, b) => order.compare(a, b) || byText(a.userId, b.userId))
       .map(({userId}) => userId);
   }
 

@@ -23,7 +23,7 @@ export function createVisitors({db}, leads) {
               : eb('analyticsEvents.eventId', '=', eventId),
           )
           .where('type', '=', 'stand_visit')
-          .where(whileSharing),
+          .where(eb => whileSharing(eb, 'cards')),
       );
     const ids = sharing.map(({userId}) => userId);
     const rows = await inBatches(ids, batch =>
