@@ -55,21 +55,21 @@ journey(
     const lost = fs.readdirSync(assets).find(name => name.startsWith('Leads-'));
     fs.rmSync(path.join(assets, lost));
     await Promise.all([page.waitForResponse(`**/${lost}`), page.reload()]);
-    assert.match(await runningScript(page), /v2/);
+    assert.match(await runningScript(page), /\.v2\.js$/);
     await server.stop();
     await page.reload();
     await see(page, 'Lumen');
-    assert.match(await runningScript(page), /v1/);
+    assert.match(await runningScript(page), /\.v1\.js$/);
 
     fs.writeFileSync(path.join(assets, lost), 'export default () => null;');
     release(3);
     await server.start();
     await page.reload();
-    await untilStored(page, 'app', '/', 'v3');
+    await untilStored(page, 'app', '/', '.v3.js');
     await server.stop();
     await page.reload();
     await see(page, 'Lumen');
-    assert.match(await runningScript(page), /v3/);
+    assert.match(await runningScript(page), /\.v3\.js$/);
     assert.deepEqual(
       (await storedKeys(page, 'app')).filter(key => key.includes('.v1.')),
       [],
