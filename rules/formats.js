@@ -71,6 +71,8 @@ export const alphabetically = reader => collator(reader).compare;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const LEFT_TO_RIGHT = /[a-z+\u00c0-\u058f\u0904-\u1fff\u3040-\ud7af]/i;
 
+const fenced = text => `\u2068${text}\u2069`;
+
 /**
  * A value as it goes into a sentence. A number is written the reader's way. Text that runs against
  * the sentence is fenced off, or the punctuation around it would change sides.
@@ -83,6 +85,14 @@ export function interpolated(value, reader) {
     ? LEFT_TO_RIGHT
     : RIGHT_TO_LEFT;
   return typeof value === 'string' && opposite.test(value)
-    ? `\u2068${value}\u2069`
+    ? fenced(value)
     : value;
+}
+
+/** Facts on one line, without the empty ones. Where directions can mix, each keeps its own. */
+export function dotted(facts) {
+  const shown = facts.filter(Boolean);
+  const canMix =
+    shown.length > 1 && shown.some(fact => RIGHT_TO_LEFT.test(fact));
+  return (canMix ? shown.map(fenced) : shown).join(' · ');
 }

@@ -3,6 +3,7 @@ import {test} from 'node:test';
 import {tidyCode, tidyPhone} from './cards.js';
 import {
   alphabetically,
+  dotted,
   formatNumber,
   formatsFor,
   interpolated,
@@ -81,6 +82,15 @@ test('only text that runs against its sentence is fenced off', () => {
   assert.equal(interpolated('نور', {language: 'en'}), '\u2068نور\u2069');
   assert.equal(interpolated('Acme Inc.', {language: 'en'}), 'Acme Inc.');
   assert.equal(interpolated('نور', {language: 'ar'}), 'نور');
+});
+
+test('facts on one line keep their own punctuation, whatever their directions', () => {
+  assert.equal(dotted(['Buyer', false, '', 'Acme Inc.']), 'Buyer · Acme Inc.');
+  assert.equal(dotted([undefined, 'متصل']), 'متصل');
+  assert.equal(
+    dotted(['متصل', 'Acme Inc.']),
+    '\u2068متصل\u2069 · \u2068Acme Inc.\u2069',
+  );
 });
 
 test('Arabic, Persian, Hindi and full-width digits are understood', () => {

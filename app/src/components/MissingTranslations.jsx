@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {dotted} from '@exhibition/rules/formats';
 import {LANGUAGE_NAMES, missingLanguages} from '@exhibition/rules/languages';
 import Text from './ui/Text';
 
@@ -10,7 +11,7 @@ export default function MissingTranslations({record, fields, languages}) {
     missing.length > 0 && (
       <Text variant="caption" color="warning">
         {t('common.translate.missing', {
-          language: missing.map(tag => LANGUAGE_NAMES[tag]).join(' · '),
+          language: dotted(missing.map(tag => LANGUAGE_NAMES[tag])),
         })}
       </Text>
     )

@@ -6,6 +6,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {dotted} from '@exhibition/rules/formats';
 import useDirection from '../hooks/useDirection';
 import {colors} from '../theme';
 import Background from './Background';
@@ -36,9 +37,7 @@ export default function Stage({map, initialState, eventName, onMove}) {
     onMove(getPathFromState(navigationRef.getRootState(), map.config));
 
   const formatter = options =>
-    [options?.title, eventName ?? t('common.ui.productName')]
-      .filter(Boolean)
-      .join(' · ');
+    dotted([options?.title, eventName ?? t('common.ui.productName')]);
 
   return (
     <NavigationContainer

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
+import {dotted} from '@exhibition/rules/formats';
 import {localised} from '@exhibition/rules/languages';
 import Button from '../../../components/ui/Button';
 import DirectedIcon from '../../../components/ui/DirectedIcon';
@@ -39,10 +40,7 @@ export default function Suggestions({interests}) {
 
   const because = ({kind, categoryIds}) =>
     t(`cards.suggestions.reason.${kind}`, {
-      category: categoryIds
-        .map(id => names.get(id))
-        .filter(Boolean)
-        .join(' · '),
+      category: dotted(categoryIds.map(id => names.get(id))),
     });
 
   const suggested = data && (

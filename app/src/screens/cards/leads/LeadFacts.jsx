@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {dotted} from '@exhibition/rules/formats';
 import Card from '../../../components/ui/Card';
 import Text from '../../../components/ui/Text';
 import useTime from '../../../hooks/useTime';
@@ -10,13 +11,11 @@ export default function LeadFacts({lead}) {
   const {formatWithZone} = useTime();
   const names = items => items.map(({name}) => name);
   const meetingLine = ({status, chosenSlot, topic}) =>
-    [
+    dotted([
       t(`cards.lead.meeting.${status}`),
       chosenSlot && formatWithZone(chosenSlot),
       topic,
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
 
   const facts = {
     source: [t(`cards.lead.source.${lead.source}`)],

@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
+import {dotted} from '@exhibition/rules/formats';
 import Avatar from '../../../components/ui/Avatar';
 import Text from '../../../components/ui/Text';
 import useFileSource from '../../../hooks/useFileSource';
 import {space} from '../../../theme';
 
-const roleLine = ({title, company}) =>
-  [title, company].filter(Boolean).join(' · ');
+const roleLine = ({title, company}) => dotted([title, company]);
 
 /** A photo beside a name, title and company. `children` go under them and `end` beside them. */
 export default function Person({card, size = 50, end, children}) {

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import EllipsisVerticalIcon from 'react-native-heroicons/outline/EllipsisVerticalIcon';
 import {useSelector} from 'react-redux';
+import {dotted} from '@exhibition/rules/formats';
 import BackButton from '../../../components/ui/BackButton';
 import HeaderBand from '../../../components/ui/HeaderBand';
 import IconButton from '../../../components/ui/IconButton';
@@ -31,12 +32,10 @@ export default function ThreadHeader({thread, peer, onBack}) {
   const isOneRow = width >= ONE_ROW_FROM;
   const status = typist
     ? t('chat.thread.typing', {name: typist})
-    : [
+    : dotted([
         isOnline && t('common.ui.online'),
         exhibitorId ? t('chat.thread.standTeam') : peer?.company,
-      ]
-        .filter(Boolean)
-        .join(' · ');
+      ]);
 
   const statusLine = Boolean(status) && (
     <Text

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Linking, StyleSheet, View} from 'react-native';
 import PaperClipIcon from 'react-native-heroicons/outline/PaperClipIcon';
+import {dotted} from '@exhibition/rules/formats';
 import Button from '../../../components/ui/Button';
 import Card from '../../../components/ui/Card';
 import {confirm} from '../../../components/ui/confirm';
@@ -15,8 +16,7 @@ import {useResolveReportMutation} from '../../../store/consoleReports';
 import {colors, radii, space} from '../../../theme';
 import Row from '../parts/Row';
 
-const describe = ({name, company, email}) =>
-  [name, company, email].filter(Boolean).join(' · ');
+const describe = ({name, company, email}) => dotted([name, company, email]);
 
 function ReportedMessage({sender, message: {text, attachment, createdAt}}) {
   const {formatWithZone} = useTime();

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {dotted} from '@exhibition/rules/formats';
 import Card from '../../../components/ui/Card';
 import Text from '../../../components/ui/Text';
 import Row from '../parts/Row';
@@ -29,10 +30,9 @@ export default function Attention({eventId, stands}) {
             onPress={() => navigation.navigate('Stands', {eventId, view})}>
             {found.length > 0 && (
               <Text userText color="muted" numberOfLines={2}>
-                {found
-                  .slice(0, NAMES_SHOWN)
-                  .map(stand => stand.companyName)
-                  .join(' · ')}
+                {dotted(
+                  found.slice(0, NAMES_SHOWN).map(stand => stand.companyName),
+                )}
                 {found.length > NAMES_SHOWN && ' …'}
               </Text>
             )}

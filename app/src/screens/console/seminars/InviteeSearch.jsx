@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {dotted} from '@exhibition/rules/formats';
 import QueryState from '../../../components/ui/QueryState';
 import RowText from '../../../components/ui/RowText';
 import SearchBox from '../../../components/ui/SearchBox';
@@ -34,10 +35,7 @@ export default function InviteeSearch({eventId, label, taken, onPick}) {
           setTyped('');
           onPick({userId, name: name || email});
         }}>
-        <RowText
-          label={name}
-          description={[company, email].filter(Boolean).join(' · ')}
-        />
+        <RowText label={name} description={dotted([company, email])} />
       </Tappable>
     ));
   }

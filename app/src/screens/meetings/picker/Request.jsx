@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import LanguageIcon from 'react-native-heroicons/outline/LanguageIcon';
+import {dotted} from '@exhibition/rules/formats';
 import {LANGUAGE_NAMES} from '@exhibition/rules/languages';
 import {MEETING_LIMITS, meetingRequestInput} from '@exhibition/rules/meetings';
 import Form from '../../../components/ui/Form';
@@ -54,7 +55,7 @@ export default function Request({route, navigation}) {
             tone="brand"
             icon={LanguageIcon}
             label={t('meetings.request.speaks', {
-              languages: languages.join(' · '),
+              languages: dotted(languages),
             })}
           />
         )}

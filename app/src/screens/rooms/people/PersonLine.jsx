@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ArrowsRightLeftIcon from 'react-native-heroicons/outline/ArrowsRightLeftIcon';
+import {dotted} from '@exhibition/rules/formats';
 import Avatar from '../../../components/ui/Avatar';
 import IconButton from '../../../components/ui/IconButton';
 import Pills from '../../../components/ui/Pills';
@@ -23,7 +24,7 @@ export default function PersonLine({person, isSelf, places, onMove}) {
     <>
       <View style={styles.line}>
         <Avatar name={name} size={40} />
-        <RowText label={name} description={facts.filter(Boolean).join(' · ')} />
+        <RowText label={name} description={dotted(facts)} />
         {places && (
           <IconButton
             variant="tonal"

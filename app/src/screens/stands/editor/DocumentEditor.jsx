@@ -1,6 +1,7 @@
 import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {dotted} from '@exhibition/rules/formats';
 import {STAND_LIMITS, newDocumentInput} from '@exhibition/rules/stands';
 import TranslatedFields from '../../../components/TranslatedFields';
 import useFormField from '../../../components/ui/useFormField';
@@ -40,9 +41,7 @@ function DocumentFields({record, onBusyChange}) {
         required
         purpose="document"
         label={t('stands.editor.fields.fileUrl')}
-        caption={[name, sizeBytes && fileSize(sizeBytes)]
-          .filter(Boolean)
-          .join(' · ')}
+        caption={dotted([name, sizeBytes && fileSize(sizeBytes)])}
         onChange={take}
         onBusyChange={onBusyChange}
       />

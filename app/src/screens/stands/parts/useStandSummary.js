@@ -1,4 +1,5 @@
 import {useSelector} from 'react-redux';
+import {dotted} from '@exhibition/rules/formats';
 import {positionLabel} from '@exhibition/rules/hall';
 import {selectStaffCounts} from '../../../store/standWatching';
 import useThumbnail from './useThumbnail';
@@ -8,9 +9,7 @@ export default function useStandSummary(stand, categoryName) {
   const thumbnail = useThumbnail();
   return {
     logo: thumbnail(stand?.logoUrl),
-    detail: [categoryName, stand && positionLabel(stand)]
-      .filter(Boolean)
-      .join(' · '),
+    detail: dotted([categoryName, stand && positionLabel(stand)]),
     isStaffed: useSelector(state => selectStaffCounts(state)[stand?.id] > 0),
   };
 }

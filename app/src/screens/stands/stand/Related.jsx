@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {dotted} from '@exhibition/rules/formats';
 import {positionLabel} from '@exhibition/rules/hall';
 import {relatedStands} from '@exhibition/rules/standSearch';
 import Picture from '../../../components/ui/Picture';
@@ -38,9 +39,10 @@ export default function Related({stand, onOpen}) {
                 {other.companyName}
               </Text>
               <Text userText variant="caption" color="muted" numberOfLines={1}>
-                {[categoryNames.get(other.category), positionLabel(other)]
-                  .filter(Boolean)
-                  .join(' · ')}
+                {dotted([
+                  categoryNames.get(other.category),
+                  positionLabel(other),
+                ])}
               </Text>
             </View>
           </Tappable>
