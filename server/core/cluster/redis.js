@@ -8,6 +8,23 @@ export const BLOCK_FOR = SECOND;
 const retryStrategy = attempt => Math.min(attempt * 100, SECOND);
 
 /**
+ * Until its first entry the adapter reads from `$`, which is now, and so skips whatever comes
+ * between two reads. This holds it to the place where the stream ended at the first read.
+ */
+function keepPlace(reader) {
+  const {xread} = reader;
+  let start;
+  reader.xread = async (...words) => {
+    const [stream, offset] = words.slice(-2);
+    if (!start) {
+      const [last] = await reader.xrevrange(stream, '+', '-', 'COUNT', 1);
+      start = last?.[0] ?? '0';
+    }
+    return xread.apply(reader, offset === '$' ? words.with(-1, start) : words);
+  };
+}
+
+/**
  * `client` fails at once while Redis is away, so that no request waits for it. Its
  * duplicates, which the Socket.IO adapter reads with, wait instead: the adapter retries a
  * failed read without a pause, and would hold the event loop for ever.
@@ -27,6 +44,7 @@ export function openRedis(url, log) {
     // The adapter does not await this, and it fails if the node stops before Redis answers.
     reader.subscribe = channels =>
       subscribe.call(reader, channels).catch(() => {});
+    keepPlace(reader);
     readers.push(reader);
     return reader;
   };
